@@ -1,0 +1,50 @@
+const ES_MODULE_PACKAGES = '@noble/ciphers|uuid';
+const REACT_NATIVE_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@noble|@scure';
+
+/** `*.test.ts`: code that needs no React Native. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/__tests__/**/*.test.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+};
+
+/** `*.test.tsx`: components, screens and native wrappers, once for each platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test-support/mockNativeModules.ts',
+    ],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')].map(
+    (project) => ({ ...project, modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/\\.'] }),
+  ),
+  // Child processes cannot report a failed assertion that contains a bigint.
+  workerThreads: true,
+  testTimeout: 60_000,
+};

@@ -1,0 +1,76 @@
+import type { KeyValueStore } from './keyValueStore';
+import {
+  decodeRecord,
+  encodeRecord,
+  type RecordDefinition,
+  type StoredRecord,
+} from './recordFormat';
+
+/** Versioned, validated records under one namespace: `device`, or `wallet:<id>`. */
+export class RecordStore {
+  private isClosed = false;
+  private readonly pendingWrites = new Set<Promise<void>>();
+
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly namespace: string,
+  ) {}
+
+  async read<Value>({ name, parse }: RecordDefinition<Value>): Promise<StoredRecord<Value>> {
+    return decodeRecord(await this.keyValueStore.getItem(this.buildKey(name)), parse);
+  }
+
+  /** Reads a record that can be rebuilt, so that a damaged one counts as missing. */
+  async readCache<Value>(definition: RecordDefinition<Value>): Promise<Value | undefined> {
+    const record = await this.read(definition);
+    return record.status === 'valid' ? record.value : undefined;
+  }
+
+  /** Reads every record named `<name>/<suffix>`, by suffix. */
+  async readGroup<Value>({
+    name,
+    parse,
+  }: RecordDefinition<Value>): Promise<Map<string, StoredRecord<Value>>> {
+    const prefix = this.buildKey(`${name}/`);
+    const keys = (await this.keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const entries = await this.keyValueStore.multiGet(keys);
+    return new Map(
+      entries.map(([key, text]) => [key.slice(prefix.length), decodeRecord(text, parse)]),
+    );
+  }
+
+  write<Value>({ name }: RecordDefinition<Value>, value: Value): Promise<void> {
+    return this.trackWrite(() =>
+      this.keyValueStore.setItem(this.buildKey(name), encodeRecord(value)),
+    );
+  }
+
+  remove({ name }: RecordDefinition<unknown>): Promise<void> {
+    return this.trackWrite(() => this.keyValueStore.multiRemove([this.buildKey(name)]));
+  }
+
+  /** Refuses later writes, so that a late reply cannot bring back a deleted wallet's records. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await Promise.allSettled(this.pendingWrites);
+  }
+
+  private async trackWrite(startWrite: () => Promise<void>): Promise<void> {
+    if (this.isClosed) throw new Error(`RecordStore namespace=${this.namespace} is closed`);
+    const write = startWrite();
+    this.pendingWrites.add(write);
+    try {
+      await write;
+    } finally {
+      this.pendingWrites.delete(write);
+    }
+  }
+
+  private buildKey(name: string): string {
+    return `${this.namespace}/${name}`;
+  }
+}
+
+export async function removeAllRecords(keyValueStore: KeyValueStore): Promise<void> {
+  await keyValueStore.multiRemove(await keyValueStore.getAllKeys());
+}
