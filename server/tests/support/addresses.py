@@ -1,0 +1,8 @@
+# Both belong to the public test phrase "legal winner thank year … yellow".
+SPARK_ADDRESS = "sparkrt1pgss9hl8n9t387qxx0mmy2mhghayx622asq2qazvg093330mftkj5m7lyy9kgz"
+MAINNET_SPARK_ADDRESS = "spark1pgssxxwkchtyw564vp3sqz45yujmlem5leez7q8mc6fpgt4du873aff0pgk2cv"
+
+
+async def claim_address(client, username="sample_user", spark_address=SPARK_ADDRESS, **options):
+    body = {"username": username, "sparkAddress": spark_address}
+    return await client.post("/address", json=body, **options)
