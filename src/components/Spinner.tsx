@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from './ThemeProvider';
+
+interface SpinnerProps {
+  label: string;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({ label, size = 'small' }: SpinnerProps): ReactElement {
+  const { colors } = useTheme();
+
+  return <ActivityIndicator accessible aria-label={label} size={size} color={colors.textMuted} />;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing } from '../constants/theme';
+import { useEasedValue } from './animations';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+
+const TOAST_ICONS = { success: 'check', neutral: 'info', danger: 'alert-circle' } as const;
+
+export interface ToastState {
+  message: string;
+  variant: keyof typeof TOAST_ICONS;
+  /** False while the toast slides out. */
+  visible: boolean;
+}
+
+interface ToastProps extends ToastState {
+  topInset: number;
+}
+
+/** Sits at the top, where neither the keyboard nor the primary action can be in its way. */
+export function Toast({ message, variant, visible, topInset }: ToastProps): ReactElement {
+  const { colors } = useTheme();
+  const opacity = useEasedValue(visible ? 1 : 0, 0);
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [-spacing.xl, 0] });
+
+  return (
+    <Animated.View
+      role="status"
+      style={[
+        styles.toast,
+        { top: topInset, backgroundColor: colors.text, opacity, transform: [{ translateY }] },
+      ]}
+    >
+      <Icon name={TOAST_ICONS[variant]} color="background" />
+      <Text variant="caption" weight="bold" color="background" style={styles.message}>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+});
