@@ -1,9 +1,16 @@
 import type { Network } from '../network';
+import type { Result } from '../result';
+
+/** Above the 4,296 alphanumeric characters of the largest QR code. */
+export const MAX_PAYMENT_INPUT_LENGTH = 5_000;
+
+/** A network that a code can name. The wallet itself runs only on a `Network`. */
+export type EncodedNetwork = Network | 'testnet' | 'signet';
 
 export interface Bolt11Invoice {
   /** Lower case, without a URI scheme. */
   encoded: string;
-  network: Network | 'testnet' | 'signet';
+  network: EncodedNetwork;
   /** `null` when the payer chooses the amount. */
   amountMsat: bigint | null;
   paymentHash: string;
@@ -39,6 +46,8 @@ export type PaymentInput =
 export type PaymentInputErrorCode =
   | 'unrecognized'
   | 'malformed'
+  /** Several different payment codes, or a URI whose amount contradicts its invoice. */
+  | 'ambiguous'
   | 'too_long'
   | 'expired_invoice'
   | 'wrong_network'
@@ -48,3 +57,16 @@ export type PaymentInputErrorCode =
   | 'lnurl_auth_unsupported'
   | 'other_chain_address'
   | 'recovery_phrase';
+
+/** The network and the time to which a code is restricted, if any. */
+export interface PaymentConstraints {
+  network?: EncodedNetwork;
+  expiresAtMs?: number | null;
+}
+
+/** A decoded input whose constraints have not been checked yet. */
+export interface PaymentCode extends PaymentConstraints {
+  input: PaymentInput;
+}
+
+export type PaymentCodeResult = Result<PaymentCode, PaymentInputErrorCode>;
