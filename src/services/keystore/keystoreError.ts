@@ -1,0 +1,13 @@
+import type { AuthenticationResult } from '../device/deviceServices';
+
+export type KeystoreErrorCode =
+  Exclude<AuthenticationResult, 'success'> | 'seed_unreadable' | 'wallet_exists';
+
+/** Carries only a code and no cause, so that key material cannot reach a log through it. */
+export class KeystoreError extends Error {
+  override readonly name = 'KeystoreError';
+
+  constructor(readonly code: KeystoreErrorCode) {
+    super(`Keystore operation failed with code=${code}`);
+  }
+}
