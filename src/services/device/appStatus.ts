@@ -1,0 +1,31 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppStatus, ObservableValue } from './deviceServices';
+import { createObservableStore } from './observableStore';
+
+let openPromptCount = 0;
+
+/**
+ * iOS makes the app inactive under its own Face ID, NFC and permission prompts. Inside
+ * `showPrompt` that is not reported, so the screen behind the prompt stays visible.
+ */
+export async function withSystemPrompt<Value>(showPrompt: () => Promise<Value>): Promise<Value> {
+  openPromptCount += 1;
+  try {
+    return await showPrompt();
+  } finally {
+    openPromptCount -= 1;
+  }
+}
+
+export function observeAppStatus(): ObservableValue<AppStatus> {
+  const status = createObservableStore(toAppStatus(AppState.currentState));
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'inactive' || openPromptCount === 0) status.setValue(toAppStatus(state));
+  });
+  return status;
+}
+
+function toAppStatus(state: AppStateStatus): AppStatus {
+  return state === 'background' || state === 'inactive' ? state : 'active';
+}

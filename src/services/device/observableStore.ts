@@ -1,0 +1,22 @@
+import type { ObservableValue } from './deviceServices';
+
+export interface ObservableStore<Value> extends ObservableValue<Value> {
+  setValue: (value: Value) => void;
+}
+
+export function createObservableStore<Value>(initialValue: Value): ObservableStore<Value> {
+  const listeners = new Set<() => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      if (Object.is(value, currentValue)) return;
+      currentValue = value;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
