@@ -2,7 +2,8 @@ import { formatDecimal, parseDecimal } from './decimal';
 import { localizeDecimal, type NumberSeparators } from './locale';
 import { UNIT_DECIMALS, type AmountUnit } from './units';
 
-export type KeypadKey = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'decimal' | 'backspace';
+export type KeypadKey =
+  `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'decimal' | 'backspace' | 'clear';
 
 /** The keys typed so far, as a machine decimal that may be empty or end in its point: `12.` */
 export type KeypadEntry = string;
@@ -18,6 +19,7 @@ function isEntryFull(entry: KeypadEntry, unit: AmountUnit): boolean {
 
 /** Returns the entry after a press of `key`, or `entry` itself if the key does not apply. */
 export function applyKey(entry: KeypadEntry, key: KeypadKey, unit: AmountUnit): KeypadEntry {
+  if (key === 'clear') return '';
   if (key === 'backspace') return entry.slice(0, -1);
   if (key === 'decimal') {
     return UNIT_DECIMALS[unit] === 0 || entry.includes('.') ? entry : `${entry || '0'}.`;
