@@ -3,7 +3,7 @@ import type { DeviceServices } from '../device/deviceServices';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { RecordStore, removeAllRecords } from '../storage/recordStore';
 import { deriveWalletKeys } from './keyDerivation';
-import { KeystoreError } from './keystoreError';
+import { KeystoreError, WalletExistsError } from './keystoreError';
 import {
   deriveSeedMaterial,
   encodePhrase,
@@ -113,12 +113,10 @@ export class Keystore {
 
   private async assertSameWallet({ seed }: SeedMaterial): Promise<void> {
     const stored = await this.secureRecords.read();
-    const storedId =
-      stored.status === 'valid'
-        ? stored.value.id
-        : await this.deviceRecords.readCache(WALLET_ID_RECORD);
+    const record = stored.status === 'valid' ? stored.value : undefined;
+    const storedId = record?.id ?? (await this.deviceRecords.readCache(WALLET_ID_RECORD));
     const { walletId } = deriveWalletKeys(seed, this.network);
-    if (walletId !== storedId) throw new KeystoreError('wallet_exists');
+    if (walletId !== storedId) throw new WalletExistsError(record?.backedUp === false);
   }
 
   private async saveWallet(material: SeedMaterial, backedUp: boolean): Promise<UnlockedWallet> {

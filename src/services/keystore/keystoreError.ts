@@ -11,3 +11,10 @@ export class KeystoreError extends Error {
     super(`Keystore operation failed with code=${code}`);
   }
 }
+
+/** Restoring would erase another wallet. `isBackupMissing` is true if it was never backed up. */
+export class WalletExistsError extends KeystoreError {
+  constructor(readonly isBackupMissing: boolean) {
+    super('wallet_exists');
+  }
+}

@@ -1,8 +1,14 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { concatBytes, managedNonce, randomBytes } from '@noble/ciphers/utils.js';
-import { base64, hex } from '@scure/base';
-import { entropyToMnemonic, generateMnemonic, mnemonicToEntropy, mnemonicToSeed } from 'bip39';
+import { base64 } from '@scure/base';
+import { mnemonicToSeed } from 'bip39';
 
+import {
+  convertEntropyToPhrase,
+  convertPhraseToEntropy,
+} from '../../domain/recovery-phrase/recoveryPhrase';
+
+const ENTROPY_BYTES = 16;
 const SEED_BYTES = 64;
 const ENCRYPTION_KEY_BYTES = 32;
 
@@ -13,19 +19,19 @@ export interface SeedMaterial {
 }
 
 export function generatePhrase(): string[] {
-  return generateMnemonic().split(' ');
+  return convertEntropyToPhrase(randomBytes(ENTROPY_BYTES)).split(' ');
 }
 
 export async function deriveSeedMaterial(words: readonly string[]): Promise<SeedMaterial> {
-  const mnemonic = words.join(' ');
+  const phrase = words.join(' ');
   return {
-    entropy: hex.decode(mnemonicToEntropy(mnemonic)),
-    seed: Uint8Array.from(await mnemonicToSeed(mnemonic)),
+    entropy: convertPhraseToEntropy(phrase),
+    seed: Uint8Array.from(await mnemonicToSeed(phrase)),
   };
 }
 
 export function encodePhrase({ entropy }: SeedMaterial): string[] {
-  return entropyToMnemonic(hex.encode(entropy)).split(' ');
+  return convertEntropyToPhrase(entropy).split(' ');
 }
 
 /** Returns a random key in base64. */
