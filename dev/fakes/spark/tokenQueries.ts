@@ -91,19 +91,13 @@ export async function queryTokenTransactionsWithFilters(
     pageSize = DEFAULT_PAGE_SIZE,
     cursor,
   } = params;
-  if (params.direction === 'PREVIOUS') throw new Error('direction=PREVIOUS is not simulated');
   const ownerKeys = sparkAddresses.map((address) => parseAddress(session, address).identityKey);
-  const query = { ownerKeys, tokenIdentifiers, pageSize, cursor };
+  const query = { ownerKeys, tokenIdentifiers, pageSize, cursor, direction: params.direction };
   const page = await callSimulator(session, 'queryTokenTransactionsWithFilters', query);
+  const { transactions, ...pageResponse } = page;
   return {
-    tokenTransactionsWithStatus: page.transactions.map(toTokenTransaction),
+    tokenTransactionsWithStatus: transactions.map(toTokenTransaction),
     offset: 0,
-    pageResponse: {
-      hasNextPage: page.hasNextPage,
-      hasPreviousPage: Boolean(cursor),
-      // The last page has a cursor too, so only `hasNextPage` marks the end.
-      nextCursor: page.transactions.at(-1)?.hash ?? '',
-      previousCursor: page.transactions.at(0)?.hash ?? '',
-    },
+    pageResponse,
   };
 }

@@ -17,11 +17,3 @@ export function createHistoryEntry<Row>(
   else entry.isVisible = true;
   return entry;
 }
-
-/** Returns the visible rows, newest first. */
-export function listVisibleRows<Row>(entries: HistoryEntry<Row>[]): Row[] {
-  return entries
-    .filter((entry) => entry.isVisible)
-    .map((entry) => entry.row)
-    .reverse();
-}

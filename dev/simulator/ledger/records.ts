@@ -90,6 +90,7 @@ export interface WalletRecord {
   swappingSats: bigint;
   /** Locked in Lightning sends that have not settled. */
   lockedSats: bigint;
+  /** A transfer is claimed on the wallet's first request after it becomes visible. */
   unclaimedTransfers: Set<HistoryEntry<TransferRecord>>;
   unspentOutputs: (OutputReference & { tokenIdentifier: string; amount: bigint })[];
   areTokenOutputsLocked: boolean;

@@ -87,10 +87,6 @@ export function submitDeposit(ledger: Ledger, request: OrchestraRequest): Reply 
       const message = `sparkTxHash=${sparkTxHash} does not fund quoteId=${quoteId}`;
       throw new OrchestraError(400, 'invalid_tx_hash', message);
     }
-    if (!quote.order && ledger.nowMs > quote.expiresAtMs) {
-      // The late deposit is still detected and repriced.
-      throw new OrchestraError(400, 'quote_expired', `quoteId=${quoteId} has expired`);
-    }
     const { id: orderId, status, readToken } = openOrder(ledger, quote, deposit);
     return { orderId, status, readToken };
   });
@@ -113,8 +109,7 @@ export function lookUpOperations(ledger: Ledger, request: OrchestraRequest): Rep
   if (consumeFault(ledger, 'lookup_unavailable', { walletKey: quote?.walletKey })) {
     throw new OrchestraError(503, 'service_unavailable', 'The explorer is unavailable');
   }
-  const operations = quote?.order
-    ? [{ operation: serializeRedactedOrder(quote, quote.order) }]
-    : [];
+  if (!quote?.order) throw new OrchestraError(404, 'not_found', 'Operation not found');
+  const operations = [{ operation: serializeRedactedOrder(quote, quote.order) }];
   return { status: 200, body: { operations } };
 }

@@ -73,6 +73,8 @@ function startSwap(ledger: Ledger, task: AdvanceOrderTask): void {
     order.errorCode = 'amount_too_small';
   } else if (order.deposit.amount < order.amounts.amountIn) {
     startRefund(ledger, task, 'exact_out_insufficient_input');
+  } else if (quote.invoice && order.deposit.amount > quote.amounts.amountIn) {
+    startRefund(ledger, task, 'exact_out_input_above_max');
   } else {
     order.status = 'swapping';
     const isStalled = delayTaskByFault(ledger, task, 'swap_stall', order.deposit.senderKey);
@@ -89,6 +91,8 @@ function deliverOutput(ledger: Ledger, task: AdvanceOrderTask): void {
     const payout = { asset: quote.route.destinationAsset, amount, receiverKey: quote.walletKey };
     order.deliveryTransactionId = sendPayout(ledger, quote, payout);
     order.status = 'completed';
+  } else if (quote.invoice.paidSats > 0n) {
+    startRefund(ledger, task, 'duplicate_lightning_invoice');
   } else if (quote.invoice.outcome === 'hold') {
     order.status = 'delivering';
     holdTask(ledger, task, quote.invoice);
