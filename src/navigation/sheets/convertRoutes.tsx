@@ -1,0 +1,5 @@
+import type { SheetRoutes } from '../routes';
+
+export type ConvertParamList = Record<never, never>;
+
+export const convertRoutes: SheetRoutes<ConvertParamList> = {};

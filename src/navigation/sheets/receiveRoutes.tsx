@@ -1,0 +1,5 @@
+import type { SheetRoutes } from '../routes';
+
+export type ReceiveParamList = Record<never, never>;
+
+export const receiveRoutes: SheetRoutes<ReceiveParamList> = {};

@@ -1,0 +1,5 @@
+import type { SheetRoutes } from '../routes';
+
+export type TopUpParamList = Record<never, never>;
+
+export const topUpRoutes: SheetRoutes<TopUpParamList> = {};

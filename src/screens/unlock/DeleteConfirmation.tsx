@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import type { Screen } from '../../components/Screen';
+import type { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+const RISK_TEXTS = {
+  not_backed_up: {
+    lead: 'This wallet was never backed up.',
+    message: 'Any money in it will be lost for good.',
+  },
+  holds_money: {
+    lead: 'This wallet still holds money.',
+    message: 'Without its recovery phrase, that money is lost.',
+  },
+  may_hold_money: {
+    lead: 'This wallet may still hold money.',
+    message: 'Without its recovery phrase, that money and any pending payment are lost.',
+  },
+  pending_payment: {
+    lead: 'A payment is still pending.',
+    message: "Deleting the wallet won't stop it. Wait until it finishes.",
+  },
+};
+
+export type DeletionRisk = keyof typeof RISK_TEXTS;
+
+interface DeleteConfirmationProps {
+  Page: typeof Screen | typeof Sheet;
+  title: string;
+  /** Says why the wallet is about to be deleted, if the user did not ask for that directly. */
+  reason?: string;
+  risks: readonly DeletionRisk[];
+  /** Shown above the button. */
+  notice?: ReactNode;
+  confirmLabel: string;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onBack?: () => void;
+  onClose?: () => void;
+}
+
+/** The page that precedes every erasure of a seed. */
+export function DeleteConfirmation({
+  Page,
+  reason,
+  risks,
+  notice,
+  confirmLabel,
+  isBusy,
+  onConfirm,
+  ...pageProps
+}: DeleteConfirmationProps): ReactNode {
+  const [typedText, setTypedText] = useState('');
+  const isConfirmed = typedText.trim().toUpperCase() === CONFIRMATION_WORD;
+
+  return (
+    <Page
+      {...pageProps}
+      layout="form"
+      footer={
+        <>
+          {notice}
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            disabled={!isConfirmed}
+            busy={isBusy}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      {reason !== undefined && <Text>{reason}</Text>}
+      <Text variant="caption" color="textMuted">
+        This erases the wallet on this phone, with its Favourites and notes. Only its recovery
+        phrase can bring the money back.
+      </Text>
+      {risks.map((risk) => (
+        <Banner key={risk} variant="danger" icon="alert-triangle" {...RISK_TEXTS[risk]} />
+      ))}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Page>
+  );
+}
