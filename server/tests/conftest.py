@@ -1,8 +1,13 @@
+from datetime import UTC, datetime
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 
 from dev.databases import create_temporary_database
+from dev.fake_card_provider import FakeCardProvider
+from dev.fake_deposit_service import FakeDepositService
 from dev.signing import WalletAuth
+from tests.support.simulator import StubSimulator
 from tests.support.stubs import StubInvoiceIssuer, StubPriceSource
 from twofold.app import create_app
 from twofold.database import Base
@@ -36,10 +41,34 @@ def settings(request, database_url):
 
 
 @pytest.fixture
-def providers(request):
+def simulator():
+    return StubSimulator()
+
+
+@pytest.fixture
+def card_provider(tmp_path, simulator):
+    return FakeCardProvider(tmp_path, simulator)
+
+
+@pytest.fixture
+def deposit_service(tmp_path, simulator):
+    return FakeDepositService(tmp_path, simulator)
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the clock. `clock.shift(delta)` advances it."""
+    time_machine.move_to(datetime.now(UTC).replace(microsecond=0), tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def providers(request, card_provider, deposit_service):
     """Applies the overrides of `@pytest.mark.providers(name=value)`."""
     marker = request.node.get_closest_marker("providers")
     values = {
+        "card_provider": card_provider,
+        "deposit_service": deposit_service,
         "invoice_issuer": StubInvoiceIssuer(),
         "price_source": StubPriceSource(),
     }

@@ -13,17 +13,23 @@ from twofold.addresses.lnurl_routes import router as lnurl_router
 from twofold.addresses.routes import router as addresses_router
 from twofold.api.error_handlers import register_error_handlers
 from twofold.api.health import router as health_router
+from twofold.cards.routes import router as cards_router
 from twofold.context import AppContext
 from twofold.database import Database
+from twofold.deposits.routes import router as deposits_router
 from twofold.prices.routes import router as prices_router
 from twofold.providers import Providers
 from twofold.settings import Settings
+from twofold.top_ups.routes import router as top_ups_router
 
 logger = structlog.get_logger(__name__)
 
 ROUTERS = [
     addresses_router,
     lnurl_router,
+    cards_router,
+    deposits_router,
+    top_ups_router,
     prices_router,
     health_router,
 ]

@@ -23,6 +23,8 @@ ErrorCode = Literal[
     "provider_unavailable",
     "rate_limited",
     "service_unavailable",
+    "unsupported_country",
+    "unsupported_route",
     "username_taken",
 ]
 

@@ -1,11 +1,13 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+from collections.abc import Callable
 from typing import Annotated
 
 from pydantic import (
     BeforeValidator,
     Field,
     HttpUrl,
+    ImportString,
     IPvAnyNetwork,
     PositiveFloat,
     PositiveInt,
@@ -57,3 +59,8 @@ class Settings(DatabaseSettings):
     price_source_pointer: str = Field(default="", pattern=r"^(/.*)?$")
     price_currencies: Annotated[list[CurrencyCode], NoDecode, CommaSeparated] = ["USD"]
     price_refresh_interval_sec: PositiveFloat = 60
+
+    card_provider: ImportString[Callable[[], object]] | None = None
+    orchestra_url: HttpsUrl = HttpUrl("https://orchestration.flashnet.xyz/v1/orchestration")
+    # A client key (fnp_) could create deposits but not read their status.
+    orchestra_api_key: str | None = Field(default=None, pattern=r"^fn_\S+$", repr=False)

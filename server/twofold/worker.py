@@ -7,12 +7,15 @@ import structlog
 from celery import Celery
 
 from twofold.api.idempotency import delete_expired_idempotency_records
+from twofold.cards.service import watch_purchases
 from twofold.context import AppContext
 from twofold.database import Database
+from twofold.deposits.service import watch_deposits
 from twofold.prices.service import refresh_prices
 from twofold.providers import Providers
 from twofold.rate_limits import delete_expired_rate_limit_counters
 from twofold.settings import Settings
+from twofold.top_ups.watcher import WATCH_INTERVAL_SEC
 
 logger = structlog.get_logger(__name__)
 
@@ -29,6 +32,8 @@ def build_schedule(settings: Settings) -> dict[Job, float]:
     tolerate concurrent runs, and being killed at any point.
     """
     return {
+        watch_deposits: WATCH_INTERVAL_SEC,
+        watch_purchases: WATCH_INTERVAL_SEC,
         refresh_prices: settings.price_refresh_interval_sec,
         delete_expired_idempotency_records: CLEANUP_INTERVAL_SEC,
         delete_expired_rate_limit_counters: CLEANUP_INTERVAL_SEC,
