@@ -47,7 +47,7 @@ export interface TransferRecord {
   lightningReceive?: LightningReceiveRecord;
 }
 
-export interface OutputReference {
+interface OutputReference {
   transactionHash: string;
   index: number;
 }

@@ -19,7 +19,7 @@ export interface KeyPair {
   privateKey: Uint8Array;
 }
 
-export interface SparkInvoiceFields {
+interface SparkInvoiceFields {
   /** Absent from an invoice for sats. */
   rawTokenIdentifier?: Uint8Array;
   amount?: bigint;
