@@ -62,7 +62,8 @@ function decodeWebUrl({ text, path, parameters }: Uri): PaymentCodeResult {
 }
 
 function decodeSingleCode({ scheme, body, path }: Uri): PaymentCodeResult {
-  if (scheme === '') return decodeBareCode(path);
+  // In a sentence, a question mark starts no query, and what follows it must not be dropped.
+  if (scheme === '') return decodeBareCode(/\s/.test(body) ? body : path);
   if (scheme === 'keyauth') return { ok: false, error: 'lnurl_auth_unsupported' };
   if (OTHER_CHAIN_SCHEMES.includes(scheme)) return { ok: false, error: 'other_chain_address' };
   if (!LNURL_SCHEMES.includes(scheme)) return { ok: false, error: 'unrecognized' };

@@ -28,10 +28,11 @@ function parseQuery(query: string): URLSearchParams {
 
 /** `URL` cannot do this: it refuses text without a scheme, and reads `scheme://code` as a host. */
 export function splitUri(text: string): Uri {
+  const scheme = SCHEME.exec(text)?.[1]?.toLowerCase() ?? '';
   const body = text.replace(SCHEME, '');
   return {
     text,
-    scheme: SCHEME.exec(text)?.[1]?.toLowerCase() ?? '',
+    scheme,
     body,
     path: decodePath(body.replace(/[?#][^]*/, '').replace(/\/$/, '')),
     parameters: parseQuery(/\?[^#]*/.exec(body)?.[0] ?? ''),
