@@ -9,7 +9,7 @@ import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHTS = { small: 36, medium: sizes.touchTarget };
-const MAX_LABEL_WIDTH = 220;
+const MAX_LABEL_WIDTH = 180;
 
 interface ChipProps {
   label: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { sizes } from '../constants/theme';
+import { radii, sizes } from '../constants/theme';
 import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
@@ -34,10 +35,19 @@ export function IconButton({
   const { fill, content } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Disc diameter={DIAMETERS[size]} backgroundColor={colors[fill]}>
         <Icon name={icon} size={size} color={content} />
       </Disc>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.full },
+});

@@ -2,6 +2,7 @@ import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'r
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { radii, sizes } from '../constants/theme';
+import type { KeypadKey } from '../domain/money/keypadEntry';
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,11 +17,7 @@ const KEY_ROWS = [
 ] as const;
 const KEY_HEIGHT = 60;
 
-type VisibleKey = (typeof KEY_ROWS)[number][number];
-/** `clear` is a long press on backspace. */
-export type KeypadKey = VisibleKey | 'clear';
-
-const KEY_LABELS: Partial<Record<VisibleKey, string>> = {
+const KEY_LABELS: Partial<Record<KeypadKey, string>> = {
   decimal: 'Decimal point',
   backspace: 'Backspace',
 };
@@ -41,7 +38,7 @@ const KeyGrid = memo(function KeyGrid({
   const { isShort } = useBreakpoints();
   const color = disabled ? 'textMuted' : 'text';
 
-  function renderKey(key: VisibleKey): ReactElement {
+  function renderKey(key: KeypadKey): ReactElement {
     if (key === 'decimal' && !decimalSeparator) return <View key={key} style={styles.key} />;
     const isBackspace = key === 'backspace';
     return (
@@ -77,13 +74,14 @@ const KeyGrid = memo(function KeyGrid({
   );
 });
 
-/** Gives the keys a stable handler, so that a new `onKeyPress` does not re-render them. */
+/** Belongs in the page's footer, where it stays visible on a short screen. */
 export function Keypad({ onKeyPress, ...gridProps }: KeypadProps): ReactElement {
   const onKeyPressRef = useRef(onKeyPress);
   useLayoutEffect(() => {
     onKeyPressRef.current = onKeyPress;
   }, [onKeyPress]);
 
+  // A stable handler keeps a new `onKeyPress` from re-rendering the keys.
   const handleKeyPress = useCallback((key: KeypadKey) => {
     onKeyPressRef.current(key);
     playHaptic(key === 'clear' ? 'impact' : 'selection');

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { radii } from '../constants/theme';
-import { useLoopProgress } from './animations';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
 import { useTheme } from './ThemeProvider';
@@ -10,33 +10,32 @@ import { useTheme } from './ThemeProvider';
 const DISC_DIAMETER = 112;
 const OUTER_DIAMETER = 228;
 const PULSE_PERIOD_MS = 1200;
-// Each ring ends where the next one starts, so the loop has no visible restart.
-const RING_KEYFRAMES = [
-  { scale: [0.49, 0.75], opacity: [1, 0.6] },
-  { scale: [0.75, 1], opacity: [0.6, 0.2] },
-  { scale: [1, 1.2], opacity: [0.2, 0] },
+// Each ring animates to the style of the next one, so the loop has no visible restart.
+const RING_STYLES = [
+  { opacity: 1, transform: [{ scale: DISC_DIAMETER / OUTER_DIAMETER }] },
+  { opacity: 0.6, transform: [{ scale: 0.75 }] },
+  { opacity: 0.2, transform: [{ scale: 1 }] },
 ];
+const FINAL_RING_STYLE = { opacity: 0, transform: [{ scale: 1.2 }] };
 
 /** The contactless symbol inside expanding rings, shown while NFC is listening. */
 export function PulseRings(): ReactElement {
-  const { colors } = useTheme();
-  const progress = useLoopProgress(PULSE_PERIOD_MS);
-
-  function interpolateProgress(outputRange: number[]): Animated.AnimatedInterpolation<number> {
-    return progress.interpolate({ inputRange: [0, 1], outputRange });
-  }
+  const { colors, isMotionReduced } = useTheme();
 
   return (
     <View style={styles.container}>
-      {RING_KEYFRAMES.map(({ scale, opacity }, index) => (
+      {RING_STYLES.map((from, index) => (
         <Animated.View
           key={index}
           style={[
             styles.ring,
-            {
-              borderColor: colors.text,
-              opacity: interpolateProgress(opacity),
-              transform: [{ scale: interpolateProgress(scale) }],
+            from,
+            { borderColor: colors.text },
+            !isMotionReduced && {
+              animationName: { from, to: RING_STYLES[index + 1] ?? FINAL_RING_STYLE },
+              animationDuration: PULSE_PERIOD_MS,
+              animationIterationCount: 'infinite',
+              animationTimingFunction: 'linear',
             },
           ]}
         />

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { Animated, type DimensionValue } from 'react-native';
+import type { DimensionValue } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { radii } from '../constants/theme';
-import { useLoopProgress } from './animations';
 import { useTheme } from './ThemeProvider';
 
-const PULSE_PERIOD_MS = 1400;
+// Translucent text colour stays visible on the background, on surfaces and on tinted cards.
+const OPACITY = 0.12;
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: OPACITY }, to: { opacity: OPACITY / 2 } },
+  animationDuration: '700ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -21,19 +28,18 @@ export function Skeleton({
   radius = 'sm',
   label,
 }: SkeletonProps): ReactElement {
-  const { colors } = useTheme();
-  // Translucent text colour stays visible on the background, on surfaces and on tinted cards.
-  const opacity = useLoopProgress(PULSE_PERIOD_MS).interpolate({
-    inputRange: [0, 0.5, 1],
-    outputRange: [0.12, 0.05, 0.12],
-  });
+  const { colors, isMotionReduced } = useTheme();
 
   return (
     <Animated.View
       accessible={label !== undefined}
       role={label === undefined ? undefined : 'progressbar'}
       aria-label={label}
-      style={{ width, height, opacity, borderRadius: radii[radius], backgroundColor: colors.text }}
+      style={[
+        { width, height, borderRadius: radii[radius] },
+        { opacity: OPACITY, backgroundColor: colors.text },
+        !isMotionReduced && PULSE_ANIMATION,
+      ]}
     />
   );
 }

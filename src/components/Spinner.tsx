@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from './ThemeProvider';
 
@@ -11,5 +11,9 @@ interface SpinnerProps {
 export function Spinner({ label, size = 'small' }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
 
-  return <ActivityIndicator accessible aria-label={label} size={size} color={colors.textMuted} />;
+  return (
+    <View accessible role="progressbar" aria-label={label}>
+      <ActivityIndicator aria-hidden size={size} color={colors.textMuted} />
+    </View>
+  );
 }

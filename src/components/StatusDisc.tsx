@@ -4,8 +4,10 @@ import { Animated } from 'react-native';
 import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
+import { useBreakpoints } from './useBreakpoints';
 
 const DIAMETER = 96;
+const SHORT_SCREEN_DIAMETER = 72;
 const INITIAL_SCALE = 0.4;
 /** Settles in about 450 ms, after one visible overshoot. */
 const SPRING_CONFIG = { stiffness: 260, damping: 18, mass: 1 };
@@ -23,6 +25,7 @@ export interface StatusDiscProps {
 
 export function StatusDisc({ status, icon }: StatusDiscProps): ReactElement {
   const { colors, isMotionReduced } = useTheme();
+  const { isShort } = useBreakpoints();
   const [scale] = useState(() => new Animated.Value(1));
   const { fill, color, defaultIcon } = STATUS_STYLES[status];
 
@@ -34,7 +37,7 @@ export function StatusDisc({ status, icon }: StatusDiscProps): ReactElement {
 
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
-      <Disc diameter={DIAMETER} backgroundColor={colors[fill]}>
+      <Disc diameter={isShort ? SHORT_SCREEN_DIAMETER : DIAMETER} backgroundColor={colors[fill]}>
         <Icon name={icon ?? defaultIcon} size="extraLarge" color={color} />
       </Disc>
     </Animated.View>

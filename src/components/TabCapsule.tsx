@@ -9,7 +9,7 @@ import { useBottomInset, useTabCapsuleInset } from './insets';
 import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
-const TAB_WIDTH = 68;
+const TAB_WIDTH = 64;
 
 interface TabCapsuleProps<Key extends string> {
   tabs: readonly { key: Key; label: string; icon: IconName }[];

@@ -39,8 +39,6 @@ export function Text({
     color: colors[color],
     fontFamily: fontFamilies[weight ?? metrics.weight],
     fontSize: metrics.fontSize * totalScale,
-    // Space Mono's "fi" and "fl" ligatures would merge two letters of a word or an address.
-    fontVariant: ['no-common-ligatures'],
     letterSpacing: metrics.letterSpacing * totalScale,
     lineHeight: metrics.lineHeight * totalScale,
     textAlign: align,

@@ -137,7 +137,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     padding: 0,
     fontFamily: fontFamilies.regular,
-    fontVariant: ['no-common-ligatures'],
     // The field's border is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,

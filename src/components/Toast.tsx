@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../constants/theme';
 import { useEasedValue } from './animations';
@@ -28,34 +28,38 @@ export function Toast({ message, variant, visible, topInset }: ToastProps): Reac
 
   return (
     <Animated.View
-      role="status"
-      style={[
-        styles.toast,
-        { top: topInset, backgroundColor: colors.text, opacity, transform: [{ translateY }] },
-      ]}
+      style={[styles.overlay, { top: topInset, opacity, transform: [{ translateY }] }]}
     >
-      <Icon name={TOAST_ICONS[variant]} color="background" />
-      <Text variant="caption" weight="bold" color="background" style={styles.message}>
-        {message}
-      </Text>
+      <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Icon name={TOAST_ICONS[variant]} color="background" />
+        <Text variant="caption" weight="bold" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  overlay: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    pointerEvents: 'none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minWidth: '64%',
+    maxWidth: '100%',
     minHeight: sizes.row,
-    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
-    pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

@@ -48,25 +48,3 @@ export function useFadeOnChange(content: string | undefined): Animated.Value {
 
   return opacity;
 }
-
-/** Returns a value that runs from 0 to 1 every `periodMs`. Under Reduce Motion it stays at 0. */
-export function useLoopProgress(periodMs: number): Animated.Value {
-  const { isMotionReduced } = useTheme();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const loop = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: periodMs,
-        easing: Easing.poly(1),
-        useNativeDriver: true,
-      }),
-    );
-    loop.start();
-    return () => loop.stop();
-  }, [progress, periodMs, isMotionReduced]);
-
-  return progress;
-}

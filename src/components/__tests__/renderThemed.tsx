@@ -1,0 +1,17 @@
+import { renderAsync } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { ThemeProvider } from '../ThemeProvider';
+import { ToastProvider } from '../ToastProvider';
+
+/** Resolves once the icon font and the Reduce Motion setting have loaded. */
+export function renderThemed(element: ReactElement, { fontScale = 1 } = {}) {
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <ThemeProvider colorScheme="light" fontScale={fontScale}>
+        <ToastProvider>{children}</ToastProvider>
+      </ThemeProvider>
+    );
+  }
+  return renderAsync(element, { wrapper: Providers });
+}
