@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 import { colorsByScheme } from '../src/constants/theme';
-import urlSchemes from '../src/constants/urlSchemes.json';
 import { withAsyncStorageLimit } from './withAsyncStorageLimit';
 import { withOptionalHardware } from './withOptionalHardware';
 import { withoutMlKitLogUpload } from './withoutMlKitLogUpload';
@@ -69,7 +68,7 @@ export function createNativeConfig({
     slug: 'twofold',
     version,
     platforms: ['ios', 'android'],
-    scheme: urlSchemes,
+    scheme: ['twofold', 'lightning', 'bitcoin', 'lnurlp', 'lnurlw'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,

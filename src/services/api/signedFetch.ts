@@ -17,7 +17,8 @@ export function createSignedFetch(
     for (const [name, value] of Object.entries(buildSignatureHeaders(parts, timestampSec, keys))) {
       headers.set(name, value);
     }
-    return baseFetch(request.url, {
+    // React Native's Request does not normalise its URL, so the signed path is sent explicitly.
+    return baseFetch(new URL(request.url).origin + parts.path, {
       method: parts.method,
       headers,
       body: parts.body || undefined,

@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
 
-import urlSchemes from '../../constants/urlSchemes.json';
 import type { Links } from './deviceServices';
 
 export function hasScheme(url: string, scheme: string): boolean {
@@ -9,7 +8,7 @@ export function hasScheme(url: string, scheme: string): boolean {
 
 /** A development build is also opened by its launcher's own links. */
 function isAppLink(url: string): boolean {
-  return urlSchemes.some((scheme) => hasScheme(url, scheme));
+  return !url.includes('://expo-development-client');
 }
 
 export const links: Links = {

@@ -44,15 +44,13 @@ export class WalletRecordStore {
     const encryptionKey = generateEncryptionKey();
     const passkeyCredentialId = `passkey.${generateUuid()}`;
     const encryptedSeed = encryptSeed(material, encryptionKey);
-    let isRecordReplaced = false;
+    await this.secureStorage.setItem(passkeyCredentialId, encryptionKey);
     try {
-      await this.secureStorage.setItem(passkeyCredentialId, encryptionKey);
       await this.writeRecord({ ...fields, passkeyCredentialId, encryptedSeed });
-      isRecordReplaced = true;
-      const written = await this.readValid();
-      await this.decrypt({ ...written, passkeyCredentialId });
+      // With the new key, so that a record left over from the previous wallet fails too.
+      await this.decrypt({ ...(await this.readValid()), passkeyCredentialId });
     } catch (error) {
-      if (isRecordReplaced) await this.rollBack(previous);
+      await this.rollBack(previous);
       await this.secureStorage.removeItem(passkeyCredentialId);
       throw error;
     }

@@ -1,0 +1,57 @@
+import type { AppStatus } from '../../device/deviceServices';
+import { createObservableStore } from '../../device/observableStore';
+import { watchBackgroundTime } from '../backgroundTime';
+
+function startWatching(initialStatus: AppStatus = 'active') {
+  const appStatus = createObservableStore(initialStatus);
+  const onReturn = jest.fn();
+  watchBackgroundTime(appStatus, onReturn);
+  return { setStatus: appStatus.setValue, onReturn };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('reports the time in the background once, before the app is active again', () => {
+  const { setStatus, onReturn } = startWatching();
+  setStatus('background');
+  jest.advanceTimersByTime(90_000);
+
+  setStatus('inactive');
+  jest.advanceTimersByTime(500);
+  setStatus('active');
+
+  expect(onReturn.mock.calls).toEqual([[90_000]]);
+});
+
+test('does not count time under a system prompt', () => {
+  const { setStatus, onReturn } = startWatching();
+  setStatus('inactive');
+  jest.advanceTimersByTime(600_000);
+
+  setStatus('active');
+
+  expect(onReturn).not.toHaveBeenCalled();
+});
+
+test('counts sleep, during which the monotonic clock stops', () => {
+  const { setStatus, onReturn } = startWatching('background');
+  jest.setSystemTime(Date.now() + 600_000);
+
+  setStatus('active');
+
+  expect(onReturn).toHaveBeenCalledWith(600_000);
+});
+
+test.each([
+  ['before the app left', 3_600_000],
+  ['just after the app left', 590_000],
+])('reports Infinity if the clock was set back to %s', (_name, setBackMs) => {
+  const { setStatus, onReturn } = startWatching('background');
+  jest.advanceTimersByTime(600_000);
+  jest.setSystemTime(Date.now() - setBackMs);
+
+  setStatus('active');
+
+  expect(onReturn).toHaveBeenCalledWith(Infinity);
+});
