@@ -11,17 +11,18 @@ from twofold.spark.token_cache import SessionToken, TokenCache
 
 INVOICE_EXPIRY_SEC = 3600
 
-GET_CHALLENGE = """
+MUTATIONS = {
+    "GetChallenge": """
 mutation GetChallenge($public_key: PublicKey!) {
   get_challenge(input: {public_key: $public_key}) { protected_challenge }
-}"""
-VERIFY_CHALLENGE = """
+}""",
+    "VerifyChallenge": """
 mutation VerifyChallenge($challenge: String!, $signature: String!, $public_key: PublicKey!) {
   verify_challenge(input: {
     protected_challenge: $challenge, signature: $signature, identity_public_key: $public_key
   }) { session_token valid_until }
-}"""
-REQUEST_LIGHTNING_RECEIVE = """
+}""",
+    "RequestLightningReceive": """
 mutation RequestLightningReceive(
   $network: BitcoinNetwork!, $amount_sats: Long!, $payment_hash: Hash32!,
   $description_hash: Hash32!, $receiver_key: PublicKey!, $expiry_sec: Int!
@@ -31,7 +32,8 @@ mutation RequestLightningReceive(
     description_hash: $description_hash, receiver_identity_pubkey: $receiver_key,
     expiry_secs: $expiry_sec
   }) { request { invoice { encoded_invoice } } }
-}"""
+}""",
+}
 
 
 class ServiceProviderClient:
@@ -55,7 +57,7 @@ class ServiceProviderClient:
         try:
             authorization = await self._token_cache.get_authorization()
             data = await self._execute_mutation(
-                REQUEST_LIGHTNING_RECEIVE, variables, authorization=authorization
+                "RequestLightningReceive", variables, authorization=authorization
             )
             return str(data["request_lightning_receive"]["request"]["invoice"]["encoded_invoice"])
         # A GraphQL error has status 200 and absent or null data.
@@ -66,12 +68,12 @@ class ServiceProviderClient:
 
     async def _fetch_token(self) -> SessionToken:
         public_key = self._identity_key.public_key.format().hex()
-        data = await self._execute_mutation(GET_CHALLENGE, {"public_key": public_key})
+        data = await self._execute_mutation("GetChallenge", {"public_key": public_key})
         challenge = data["get_challenge"]["protected_challenge"]
         # The challenge has no base64 padding, and the decoder ignores any excess.
         signature = b64encode(self._identity_key.sign(urlsafe_b64decode(challenge + "==")))
         data = await self._execute_mutation(
-            VERIFY_CHALLENGE,
+            "VerifyChallenge",
             {"challenge": challenge, "signature": signature.decode(), "public_key": public_key},
         )
         session = data["verify_challenge"]
@@ -80,8 +82,8 @@ class ServiceProviderClient:
         )
 
     async def _execute_mutation(
-        self, mutation: str, variables: dict[str, object], **headers: str
+        self, name: str, variables: dict[str, object], **headers: str
     ) -> Any:
-        body = {"query": mutation, "variables": variables}
+        body = {"operationName": name, "query": MUTATIONS[name], "variables": variables}
         response = await self._client.post(self._url, json=body, headers=headers)
         return response.raise_for_status().json()["data"]
