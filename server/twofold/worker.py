@@ -5,17 +5,16 @@ from collections.abc import Awaitable, Callable
 
 import structlog
 from celery import Celery
+from celery.beat import EmbeddedService, Scheduler
 
 from twofold.api.idempotency import delete_expired_idempotency_records
-from twofold.cards.service import watch_purchases
 from twofold.context import AppContext
 from twofold.database import Database
-from twofold.deposits.service import watch_deposits
 from twofold.prices.service import refresh_prices
 from twofold.providers import Providers
 from twofold.rate_limits import delete_expired_rate_limit_counters
 from twofold.settings import Settings
-from twofold.top_ups.watcher import WATCH_INTERVAL_SEC
+from twofold.top_ups.jobs import WATCH_INTERVAL_SEC, watch_top_ups
 
 logger = structlog.get_logger(__name__)
 
@@ -32,8 +31,7 @@ def build_schedule(settings: Settings) -> dict[Job, float]:
     tolerate concurrent runs, and being killed at any point.
     """
     return {
-        watch_deposits: WATCH_INTERVAL_SEC,
-        watch_purchases: WATCH_INTERVAL_SEC,
+        watch_top_ups: WATCH_INTERVAL_SEC,
         refresh_prices: settings.price_refresh_interval_sec,
         delete_expired_idempotency_records: CLEANUP_INTERVAL_SEC,
         delete_expired_rate_limit_counters: CLEANUP_INTERVAL_SEC,
@@ -62,16 +60,16 @@ def create_celery_app(context: AppContext, runner: asyncio.Runner) -> Celery:
         def run_task() -> None:
             runner.run(run_job(job, context))
 
-        task = celery_app.task(run_task, name=job.__name__, shared=False)
-        # A run that waited a whole interval expires, because its successor is already queued.
-        celery_app.add_periodic_task(interval_sec, task.s(), expires=interval_sec)
+        task = celery_app.task(run_task, name=job.__name__, shared=False, lazy=False)
+        # A delayed run expires, because its successors are already queued.
+        celery_app.add_periodic_task(interval_sec, task.s(), expires=2 * interval_sec)
 
     for job, interval_sec in build_schedule(context.settings).items():
         schedule_job(job, interval_sec)
     return celery_app
 
 
-def run_worker(settings: Settings, providers: Providers, **celery_settings: object) -> None:
+def run_worker(settings: Settings, providers: Providers) -> None:
     logger.info("worker_starting")
     context = AppContext(settings, providers, Database(settings))
     # Pooled connections belong to one event loop, so all tasks share one runner and one thread.
@@ -79,7 +77,6 @@ def run_worker(settings: Settings, providers: Providers, **celery_settings: obje
         # The schedule first fires after one interval, and a new database has no price until then.
         runner.run(run_job(refresh_prices, context))
         celery_app = create_celery_app(context, runner)
-        celery_app.conf.update(celery_settings)
-        celery_app.Worker(
-            pool_cls="solo", beat=True, scheduler="celery.beat:Scheduler", quiet=True
-        ).start()
+        # A scheduler process would outlive a killed worker, and its tasks do not pickle on macOS.
+        EmbeddedService(celery_app, thread=True, scheduler_cls=Scheduler).start()
+        celery_app.Worker(pool_cls="solo", quiet=True).start()

@@ -4,16 +4,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twofold.cards.models import PURCHASE_KIND, CardPurchase
+from twofold.cards.models import CardPurchase
 from twofold.cards.provider import CardProvider, PurchaseLimits
 from twofold.cards.schemas import CardQuote
-from twofold.context import AppContext
 from twofold.errors import ApiError, ProviderUnavailableError
 from twofold.provider_timeout import enforce_provider_timeout
 from twofold.top_ups.amounts import validate_amount_range
 from twofold.top_ups.progress import TopUpProgress, TopUpStage
 from twofold.top_ups.service import add_top_up, advance_top_up
-from twofold.top_ups.watcher import poll_due_top_ups
 
 CHECKOUT_LIFETIME = timedelta(hours=1)
 
@@ -81,8 +79,3 @@ async def cancel_purchase(
         progress = TopUpProgress(TopUpStage.ABANDONED)
     await advance_top_up(session, purchase.id, progress)
     await session.refresh(purchase)
-
-
-async def watch_purchases(context: AppContext) -> None:
-    if provider := context.providers.card_provider:
-        await poll_due_top_ups(context.database, PURCHASE_KIND, provider.get_purchase)

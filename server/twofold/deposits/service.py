@@ -3,9 +3,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twofold.context import AppContext
 from twofold.deposits.chains import CHAINS
-from twofold.deposits.models import DEPOSIT_KIND, ChainDeposit
+from twofold.deposits.models import ChainDeposit
 from twofold.deposits.provider import DepositOrder, DepositService, Token, TokenRoute
 from twofold.deposits.schemas import DepositRequest
 from twofold.errors import ApiError, InvalidRequestError
@@ -17,7 +16,6 @@ from twofold.top_ups.amounts import (
     validate_amount_range,
 )
 from twofold.top_ups.service import add_top_up
-from twofold.top_ups.watcher import poll_due_top_ups
 
 DEPOSIT_LIFETIME = timedelta(minutes=30)
 
@@ -68,11 +66,6 @@ async def create_deposit(
     )
     add_top_up(session, deposit, DEPOSIT_LIFETIME)
     return deposit
-
-
-async def watch_deposits(context: AppContext) -> None:
-    if provider := context.providers.deposit_service:
-        await poll_due_top_ups(context.database, DEPOSIT_KIND, provider.get_deposit)
 
 
 async def _get_route(provider: DepositService, token: Token, chain: str) -> TokenRoute:

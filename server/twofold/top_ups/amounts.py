@@ -3,7 +3,7 @@
 from decimal import ROUND_DOWN, Decimal
 from typing import Annotated
 
-from pydantic import Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
 
 from twofold.errors import AmountOutOfRangeError
 
@@ -18,6 +18,7 @@ DollarAmount = Annotated[
 RequestedAmount = Annotated[
     Decimal,
     Field(ge=CENT, lt=1_000_000_000, decimal_places=2),
+    AfterValidator(lambda amount: amount.quantize(CENT)),
     WithJsonSchema({"type": "string", "description": "US dollars with at most two decimals"}),
 ]
 

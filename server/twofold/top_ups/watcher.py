@@ -17,7 +17,6 @@ from twofold.top_ups.service import TopUpT, advance_top_up, get_top_up
 
 logger = structlog.get_logger(__name__)
 
-WATCH_INTERVAL_SEC = 1
 LATE_PAYMENT_PERIOD = timedelta(hours=24)
 
 FetchProgress = Callable[[str], Awaitable[TopUpProgress]]
