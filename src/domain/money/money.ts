@@ -8,11 +8,7 @@ export interface Money {
   amountMinor: bigint;
 }
 
-export interface Balance extends Money {
-  updatedAt: string;
-}
-
-export type Balances = Record<BalanceKind, Balance>;
+export type Balances = Record<BalanceKind, Money>;
 
 export interface PriceTick {
   /** For example `BTC/USD`. */

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { bigintSchema } from '../money/moneySchemas';
+import { TRANSACTION_STATUSES } from './transaction';
+
+export const topUpSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(['card_topup', 'chain_topup']),
+  status: v.picklist(TRANSACTION_STATUSES),
+  expectedCents: bigintSchema,
+  feeCents: bigintSchema,
+  createdAtMs: v.number(),
+  /** The token and network of a chain top-up. */
+  source: v.optional(v.string()),
+  /** The transfer that delivered the funds. */
+  transferId: v.optional(v.string()),
+});
+
+/** A card purchase or chain deposit, as the backend reports it. */
+export type TopUp = v.InferOutput<typeof topUpSchema>;

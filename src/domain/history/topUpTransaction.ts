@@ -1,0 +1,25 @@
+import type { TopUp } from './topUp';
+import type { Transaction } from './transaction';
+import { formatTimestamp, sumChanges } from './transactionFields';
+import type { Transfer } from './transfer';
+import { buildTransferTransaction } from './transferTransaction';
+
+/** A top-up is completed only by its `delivery` on the wallet network, never by the backend's word. */
+export function buildTopUpTransaction(topUp: TopUp, delivery: Transfer | undefined): Transaction {
+  const description = {
+    id: topUp.id,
+    kind: topUp.kind,
+    feeMinor: topUp.feeCents,
+    createdAt: formatTimestamp(topUp.createdAtMs),
+    counterparty: topUp.source,
+    externalRef: topUp.id,
+  };
+  if (delivery) return { ...buildTransferTransaction(delivery), ...description };
+  return {
+    ...description,
+    balance: 'cash',
+    amountMinor: topUp.expectedCents,
+    status: topUp.status === 'completed' ? 'pending' : topUp.status,
+    changeUnits: sumChanges(),
+  };
+}
