@@ -30,3 +30,7 @@ export interface SparkSdk {
 
 /** Evaluating the SDK's module is slow, so it is loaded on the first connection. */
 export type LoadSparkSdk = () => Promise<SparkSdk>;
+
+export type SparkResult<Method extends keyof SparkClient> = Awaited<
+  ReturnType<SparkClient[Method]>
+>;

@@ -1,0 +1,104 @@
+import * as v from 'valibot';
+
+import type { SwapOrder } from '../../../domain/history/swapOrder';
+import type { SwapQuote } from '../../../domain/payments/attempt';
+import { OrchestraRefusal, type OrchestraClient } from './orchestraClient';
+import { lookupReplySchema, statusReplySchema, type OrderReply } from './replySchemas';
+
+/** Any other status, an unknown one included, can still end either way. */
+const ORDER_STATUSES: Partial<Record<string, SwapOrder['status']>> = {
+  completed: 'completed',
+  refunding: 'refunding',
+  failed: 'refunding',
+  expired: 'refunding',
+  refunded: 'refunded',
+  // A stablecoin was sent back instead of the requested output.
+  fallback_delivered: 'refunded',
+};
+
+const DESTINATIONS: Partial<Record<string, SwapOrder['destination']>> = {
+  spark: 'wallet',
+  lightning: 'lightning',
+};
+
+function convertOrder(
+  order: OrderReply,
+  depositTransferId: string,
+  destination: SwapOrder['destination'],
+): SwapOrder {
+  return {
+    destination,
+    outputUnits: order.amountOut ?? 0n,
+    feeUsdbUnits: order.totalFeeAmount ?? 0n,
+    status: order.refundTxHash ? 'refunded' : (ORDER_STATUSES[order.status] ?? 'pending'),
+    depositTransferId,
+    returnTransferId:
+      order.refundTxHash ??
+      (destination === 'wallet' ? (order.sparkTxHash ?? undefined) : undefined),
+    paymentHash: order.lightningPaymentHash ?? undefined,
+  };
+}
+
+function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return error instanceof OrchestraRefusal && statuses.includes(error.status);
+}
+
+/** Follows the orders that deposits have started. */
+export class SwapOrders {
+  constructor(private readonly client: OrchestraClient) {}
+
+  /** Only speeds the order up: Orchestra also detects deposits by itself. */
+  async submitDeposit(
+    quoteId: string,
+    sparkTxHash: string,
+    sourceSparkAddress: string,
+  ): Promise<void> {
+    const post = {
+      body: { quoteId, sparkTxHash, sourceSparkAddress },
+      idempotencyKey: `submit:${quoteId}`,
+    };
+    await this.client.request({ path: 'submit', post }, v.unknown());
+  }
+
+  /** Returns `null` while Orchestra has seen no deposit for `quote`. */
+  async fetchOrderOfQuote({
+    quoteId,
+    readToken,
+    destination,
+  }: SwapQuote): Promise<SwapOrder | null> {
+    try {
+      const { order } = await this.client.request(
+        { path: 'status', query: { quoteId }, readToken },
+        statusReplySchema,
+      );
+      return order.sourceTxHash ? convertOrder(order, order.sourceTxHash, destination) : null;
+    } catch (error) {
+      if (hasStatus(error, 404)) return null;
+      // Read tokens expire, and the explorer needs none.
+      if (hasStatus(error, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
+      throw error;
+    }
+  }
+
+  /** Returns `null` if `transferId` is no deposit of a swap between the kinds that Twofold makes. */
+  async fetchOrderOfDeposit(transferId: string): Promise<SwapOrder | null> {
+    const orders = await this.searchOrders(transferId);
+    return orders.find(({ depositTransferId }) => depositTransferId === transferId) ?? null;
+  }
+
+  private async searchOrders(id: string): Promise<SwapOrder[]> {
+    try {
+      const request = { path: '/v1/explorer/operations', query: { q: id }, isPublic: true };
+      const { operations } = await this.client.request(request, lookupReplySchema);
+      return operations.flatMap(({ operation }) => {
+        const destination = DESTINATIONS[String(operation.destinationChain)];
+        return operation.sourceTxHash && destination
+          ? [convertOrder(operation, operation.sourceTxHash, destination)]
+          : [];
+      });
+    } catch (error) {
+      if (hasStatus(error, 400, 404)) return [];
+      throw error;
+    }
+  }
+}
