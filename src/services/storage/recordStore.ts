@@ -20,10 +20,10 @@ export class RecordStore {
     return decodeRecord(await this.keyValueStore.getItem(this.buildKey(name)), parse);
   }
 
-  /** Reads a record that can be rebuilt, so that a damaged one counts as missing. */
+  /** Reads a record that can be rebuilt, so that a damaged or unreadable one counts as missing. */
   async readCache<Value>(definition: RecordDefinition<Value>): Promise<Value | undefined> {
-    const record = await this.read(definition);
-    return record.status === 'valid' ? record.value : undefined;
+    const record = await this.read(definition).catch(() => undefined);
+    return record?.status === 'valid' ? record.value : undefined;
   }
 
   /** Reads every record named `<name>/<suffix>`, by suffix. */
@@ -43,6 +43,11 @@ export class RecordStore {
     return this.trackWrite(() =>
       this.keyValueStore.setItem(this.buildKey(name), encodeRecord(value)),
     );
+  }
+
+  /** Writes a record that can be rebuilt, so that a failed write is no error. */
+  async writeCache<Value>(definition: RecordDefinition<Value>, value: Value): Promise<void> {
+    await Promise.allSettled([this.write(definition, value)]);
   }
 
   remove({ name }: RecordDefinition<unknown>): Promise<void> {

@@ -1,0 +1,94 @@
+import { Mutex } from 'async-mutex';
+
+import type { TopUp } from '../../domain/history/topUp';
+import type { TransactionStatus } from '../../domain/history/transaction';
+import { parseDecimal } from '../../domain/money/decimal';
+import { UNIT_DECIMALS } from '../../domain/money/units';
+import { unwrapReply, type ApiClient } from '../api/apiClient';
+import type { components } from '../api/schema';
+import type { HistoryRecords } from './historyRecords';
+import { RequestThrottle } from './requestThrottle';
+
+type TopUpResponse =
+  components['schemas']['CardPurchaseResponse'] | components['schemas']['DepositResponse'];
+
+const PAGE_SIZE = 50;
+const PENDING_INTERVAL_MS = 5_000;
+/** Still needed when none is pending: another device can start one, and a late one is still credited. */
+const IDLE_INTERVAL_MS = 2 * 60_000;
+const THROTTLE_KEY = 'top-ups';
+
+const TRANSACTION_STATUSES: Record<TopUpResponse['status'], TransactionStatus> = {
+  in_provider: 'pending',
+  processing: 'pending',
+  awaiting: 'pending',
+  detected: 'pending',
+  credited: 'completed',
+  failed: 'failed',
+  cancelled: 'expired',
+  expired: 'expired',
+};
+
+function convertTopUp(response: TopUpResponse): TopUp {
+  const isCard = response.kind === 'card_topup';
+  return {
+    id: response.id,
+    kind: response.kind,
+    status: TRANSACTION_STATUSES[response.status],
+    expectedCents: parseDecimal(
+      isCard ? response.fiatAmount : response.expectedCredit,
+      UNIT_DECIMALS.usd,
+    ),
+    feeCents: parseDecimal(isCard ? response.feeFiat : response.feeAmount, UNIT_DECIMALS.usd),
+    createdAtMs: Date.parse(response.createdAt),
+    source: isCard ? undefined : `${response.token} on ${response.chainName}`,
+    transferId: response.sparkTransactionId ?? undefined,
+  };
+}
+
+/** Copies the backend's card purchases and chain deposits into the local records. */
+export class TopUpSync {
+  private readonly mutex = new Mutex();
+  private readonly pendingThrottle = new RequestThrottle(PENDING_INTERVAL_MS);
+  private readonly idleThrottle = new RequestThrottle(IDLE_INTERVAL_MS);
+
+  constructor(
+    private readonly records: HistoryRecords,
+    private readonly api: ApiClient,
+  ) {}
+
+  async syncTopUpsIfDue(): Promise<void> {
+    const isAnyPending = this.records.topUps.listRows().some(({ status }) => status === 'pending');
+    const throttle = isAnyPending ? this.pendingThrottle : this.idleThrottle;
+    if (throttle.isDue(THROTTLE_KEY)) await this.syncTopUps();
+  }
+
+  syncTopUps(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      // Oldest first, so that an interrupted write leaves no gap behind a known top-up.
+      await this.records.topUps.putRows((await this.fetchChangedTopUps()).reverse());
+      this.pendingThrottle.recordRequest(THROTTLE_KEY);
+      this.idleThrottle.recordRequest(THROTTLE_KEY);
+    });
+  }
+
+  /** Pages back until it has reached a known top-up and passed every pending one. */
+  private async fetchChangedTopUps(): Promise<TopUp[]> {
+    const table = this.records.topUps;
+    await table.load();
+    const pendingTopUps = table.listRows().filter(({ status }) => status === 'pending');
+    const fetched = new Map<string, TopUp>();
+    let cursor: string | undefined;
+    do {
+      const page = await unwrapReply(
+        this.api.GET('/top-ups', { params: { query: { cursor, limit: PAGE_SIZE } } }),
+      );
+      for (const item of page.items) fetched.set(item.id, convertTopUp(item));
+      const isUpToDate =
+        page.items.some(({ id }) => table.rows.has(id)) &&
+        pendingTopUps.every(({ id }) => fetched.has(id));
+      cursor = isUpToDate ? undefined : (page.nextCursor ?? undefined);
+    } while (cursor !== undefined);
+    return [...fetched.values()];
+  }
+}
