@@ -1,0 +1,85 @@
+import type { Transfer } from '../../domain/history/transfer';
+import type { Attempt } from '../../domain/payments/attempt';
+import { matchAttempts } from '../../domain/payments/matchAttempts';
+import type { HistoryRecords } from '../history/historyRecords';
+import { RequestThrottle } from '../history/requestThrottle';
+import type { SparkConnection } from '../spark/sparkConnection';
+import type { AttemptSender } from './attemptSender';
+
+const ATTEMPT_DEADLINE_MS = 5 * 60_000;
+/** History lags and the user can set the clock, so the absence of a trace must also last this long. */
+const MIN_UNTRACED_DURATION_MS = 60_000;
+const RESUME_INTERVAL_MS = 10_000;
+
+/** Brings the journal in line with the network. History never waits for it, being a pure function. */
+export class AttemptReconciler {
+  private readonly untracedSinceMsById = new Map<string, number>();
+  private readonly resumeThrottle = new RequestThrottle(RESUME_INTERVAL_MS);
+
+  constructor(
+    private readonly records: HistoryRecords,
+    private readonly sender: AttemptSender,
+    private readonly connection: SparkConnection,
+  ) {}
+
+  /** Call it after a successful sync that began at `syncStartedAtMs`, by the monotonic clock. */
+  async reconcileAttempts(syncStartedAtMs: number): Promise<void> {
+    await this.resumeInterruptedSends();
+    await this.archiveSettledAttempts();
+    if (!this.records.isBackfilling) await this.expireUntracedAttempts(syncStartedAtMs);
+  }
+
+  /** Only a send whose funds are locked is resumed. One that never arrived is never sent late. */
+  private async resumeInterruptedSends(): Promise<void> {
+    for (const [transferId, attempt] of matchAttempts(this.records.sources)) {
+      const isInterrupted =
+        attempt.state === 'unconfirmed' &&
+        isLockedWithoutRequest(this.records.transfers.rows.get(transferId));
+      if (
+        !isInterrupted ||
+        this.sender.inFlightIds.has(attempt.id) ||
+        !this.resumeThrottle.isDue(attempt.id)
+      )
+        continue;
+      this.resumeThrottle.recordRequest(attempt.id);
+      await this.connection.request((client) => this.sender.resumeAttempt(client, attempt));
+    }
+  }
+
+  private async archiveSettledAttempts(): Promise<void> {
+    const { attempts, labels, sources } = this.records;
+    // The transfer of a send in flight has no known id yet, and could be taken for another's.
+    if (this.sender.inFlightIds.size > 0) return;
+    const history = this.records.getHistory();
+    for (const [transferId, { id, paymentHash, swap, details }] of matchAttempts(sources)) {
+      const isSettled = history.some((row) => row.id === id && row.settledAt !== undefined);
+      if (!isSettled) continue;
+      await labels.putRows([{ id, transferId, paymentHash, isSwap: swap !== undefined, details }]);
+      await attempts.removeRow(id);
+    }
+  }
+
+  private async expireUntracedAttempts(syncStartedAtMs: number): Promise<void> {
+    const { attempts, sources } = this.records;
+    const tracedAttempts = new Set(matchAttempts(sources).values());
+    for (const attempt of attempts.listRows()) {
+      const { id, state, createdAtMs } = attempt;
+      if (state !== 'unconfirmed' || tracedAttempts.has(attempt) || this.sender.inFlightIds.has(id))
+        continue;
+      const untracedSinceMs = this.untracedSinceMsById.get(id) ?? performance.now();
+      this.untracedSinceMsById.set(id, untracedSinceMs);
+      const isPastDeadline = Math.abs(Date.now() - createdAtMs) >= ATTEMPT_DEADLINE_MS;
+      if (isPastDeadline && syncStartedAtMs - untracedSinceMs >= MIN_UNTRACED_DURATION_MS) {
+        await attempts.updateRow(id, { state: 'expired' });
+      }
+    }
+  }
+}
+
+function isLockedWithoutRequest(transfer: Transfer | undefined): boolean {
+  return (
+    transfer?.method === 'lightning' &&
+    transfer.status === 'pending' &&
+    transfer.paymentHash === undefined
+  );
+}

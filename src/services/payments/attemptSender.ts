@@ -1,0 +1,71 @@
+import { getPlanTotalUnits, type Attempt } from '../../domain/payments/attempt';
+import type { HistoryRecords } from '../history/historyRecords';
+import { runWithTimeout } from '../http/runWithTimeout';
+import type { SwapOrders } from '../spark/orchestra/swapOrders';
+import { sendTransfer, type SendOutcome } from '../spark/sendTransfer';
+import type { SparkClient } from '../spark/sparkSdk';
+import type { BalanceSync } from '../wallet/balanceSync';
+
+/** The SDK's sends have no timeout. After this one, a send goes on as a pending transaction. */
+const SEND_TIMEOUT_MS = 10_000;
+
+interface AttemptSenderOptions {
+  sparkAddress: string;
+  usdbTokenIdentifier: string;
+  records: HistoryRecords;
+  swapOrders: SwapOrders;
+  balanceSync: BalanceSync;
+}
+
+/** Hands journalled attempts to the network and records what it answers. Never throws. */
+export class AttemptSender {
+  private readonly activeIds = new Set<string>();
+
+  /** The attempts whose SDK call has not returned. */
+  readonly inFlightIds: ReadonlySet<string> = this.activeIds;
+
+  constructor(private readonly options: AttemptSenderOptions) {}
+
+  /** Makes the first submission. A certain refusal removes the attempt, so nothing is recorded. */
+  sendAttempt(client: SparkClient, attempt: Attempt): Promise<SendOutcome> {
+    const { records, balanceSync } = this.options;
+    return this.runSend(client, attempt, async (outcome) => {
+      const isLightningSend = outcome.status === 'accepted' && attempt.recipient.kind === 'bolt11';
+      balanceSync.recordSend(isLightningSend ? getPlanTotalUnits(attempt) : 0n);
+      if (outcome.status === 'refused') await records.attempts.removeRow(attempt.id);
+      else await this.recordAcceptance(attempt, outcome);
+    });
+  }
+
+  /**
+   * Finishes a Lightning send whose funds are locked, under the same idempotency key. The SDK selects
+   * funds before it sends that key, so a refusal here says nothing about the attempt.
+   */
+  async resumeAttempt(client: SparkClient, attempt: Attempt): Promise<void> {
+    await this.runSend(client, attempt, (outcome) => this.recordAcceptance(attempt, outcome));
+  }
+
+  private async runSend(
+    client: SparkClient,
+    attempt: Attempt,
+    recordOutcome: (outcome: SendOutcome) => Promise<void>,
+  ): Promise<SendOutcome> {
+    this.activeIds.add(attempt.id);
+    const send = async (): Promise<SendOutcome> => {
+      const outcome = await sendTransfer(client, attempt, this.options.usdbTokenIdentifier);
+      // If the outcome cannot be stored, reconciliation finds it on the network.
+      await Promise.allSettled([recordOutcome(outcome)]);
+      this.activeIds.delete(attempt.id);
+      return outcome;
+    };
+    return runWithTimeout(SEND_TIMEOUT_MS, send).catch(() => ({ status: 'unknown' }));
+  }
+
+  private async recordAcceptance({ id, swap }: Attempt, outcome: SendOutcome): Promise<void> {
+    if (outcome.status !== 'accepted') return;
+    const { records, swapOrders, sparkAddress } = this.options;
+    const { transferId } = outcome;
+    await records.attempts.updateRow(id, { state: 'accepted', transferId });
+    if (swap && transferId) await swapOrders.submitDeposit(swap.quoteId, transferId, sparkAddress);
+  }
+}

@@ -1,0 +1,35 @@
+import type { LightningAddressService } from '../addresses/lightningAddressService';
+import type { ApiClient } from '../api/apiClient';
+import type { ObservableValue } from '../device/deviceServices';
+import type { LnurlClient } from '../lnurl/lnurlClient';
+import type { ConversionQuoter } from '../payments/conversionQuoter';
+import type { PayeeResolver } from '../payments/payeeResolver';
+import type { PaymentQuoter } from '../payments/paymentQuoter';
+import type { QuoteExecutor } from '../payments/quoteExecutor';
+import type { PriceService } from '../prices/priceService';
+import type { InvoiceService } from '../spark/invoiceService';
+import type { RecordStore } from '../storage/recordStore';
+import type { WalletSnapshot } from './walletState';
+import type { WalletSync } from './walletSync';
+
+/** Everything that an unlocked wallet can do. Nothing in it outlives `close`. */
+export interface WalletServices {
+  sparkAddress: string;
+  snapshot: ObservableValue<WalletSnapshot>;
+  sync: WalletSync;
+  payeeResolver: PayeeResolver;
+  paymentQuoter: PaymentQuoter;
+  conversionQuoter: ConversionQuoter;
+  quoteExecutor: QuoteExecutor;
+  invoices: InvoiceService;
+  lightningAddress: LightningAddressService;
+  prices: PriceService;
+  lnurl: LnurlClient;
+  api: ApiClient;
+  /** This wallet's local records. */
+  store: RecordStore;
+  /** An empty `text` removes the note. */
+  saveNote: (transactionId: string, text: string) => Promise<void>;
+  /** Never waits for the network, and never rejects. */
+  close: () => Promise<void>;
+}
