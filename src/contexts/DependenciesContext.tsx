@@ -15,3 +15,8 @@ export function useAppStatus(): AppStatus {
   const { appStatus } = useDependencies().device;
   return useSyncExternalStore(appStatus.subscribe, appStatus.getValue);
 }
+
+export function useIsConnected(): boolean {
+  const { connectivity } = useDependencies().device;
+  return useSyncExternalStore(connectivity.subscribe, connectivity.getValue);
+}

@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { useWalletSync } from '../hooks/useWalletSync';
 import { NavigationRoot } from './NavigationRoot';
 import type { WalletParamList } from './routes';
 import { SheetNavigator } from './SheetNavigator';
@@ -23,6 +24,7 @@ const SHEET_OPTIONS = Platform.select<NativeStackNavigationOptions>({
 });
 
 export function WalletNavigator(): ReactNode {
+  useWalletSync();
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { FittedAmount } from '../../components/FittedAmount';
+import { UnitSwitch } from '../../components/UnitSwitch';
+import { formatMoney } from '../../domain/money/formatMoney';
+import { convertMoney } from '../../domain/money/price';
+import type { AmountEntry } from '../../hooks/useAmountEntry';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { usePrice } from '../../hooks/usePrice';
+
+const BITCOIN_UNIT_NAMES = { sats: 'sats', btc: 'BTC' };
+
+/** The amount being typed, with a switch between dollars and bitcoin while the price is current. */
+export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
+  const format = useMoneyFormat();
+  const { tick, isStale } = usePrice();
+  const estimate = tick && !isStale ? convertMoney(entry.amount, tick) : undefined;
+  const otherUnitName =
+    entry.amount.kind === 'cash' ? BITCOIN_UNIT_NAMES[format.bitcoinUnit] : 'dollars';
+  return (
+    <>
+      <FittedAmount
+        {...entry.display}
+        color={entry.amount.amountMinor === 0n ? 'textMuted' : 'text'}
+      />
+      {estimate && (
+        <UnitSwitch
+          estimate={`≈ ${formatMoney(estimate, format)}`}
+          label={`Enter in ${otherUnitName}`}
+          onPress={() => entry.setAmount(estimate)}
+        />
+      )}
+    </>
+  );
+}
