@@ -1,9 +1,9 @@
 import type { DevOrigins } from './devOrigins';
+import { SIMULATED_HOSTS } from './simulator/constants';
 
 export const PUBLIC_API_URL = 'https://twofold.example';
 
 const API_HOSTS = ['twofold.example', 'checkout.example'];
-const SIMULATOR_HOSTS = ['orchestra.example', 'example.com', 'example.org', 'example.net'];
 
 interface Route {
   publicPrefix: string;
@@ -11,7 +11,7 @@ interface Route {
 }
 
 function listRoutes({ apiUrl, simulatorUrl }: DevOrigins): Route[] {
-  return [...API_HOSTS, ...SIMULATOR_HOSTS].map((host) => ({
+  return [...API_HOSTS, ...SIMULATED_HOSTS].map((host) => ({
     publicPrefix: `https://${host}/`,
     localPrefix: API_HOSTS.includes(host) ? `${apiUrl}/` : `${simulatorUrl}/hosts/${host}/`,
   }));

@@ -1,3 +1,5 @@
+import { DEFAULT_SIMULATOR_PORT } from './simulator/constants';
+
 /** Origins of the local processes that stand in for every remote host. */
 export interface DevOrigins {
   apiUrl: string;
@@ -7,7 +9,7 @@ export interface DevOrigins {
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** The ports of `npm run dev`. A test run takes free ones. */
-export const DEV_PORTS = { api: 8000, simulator: 8100, expo: 8081 };
+export const DEV_PORTS = { api: 8000, simulator: DEFAULT_SIMULATOR_PORT, expo: 8081 };
 
 export function buildDevOrigins(
   host: string,

@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { join } from 'node:path';
 
+import { createControlRoutes } from '../control/createControlRoutes';
 import { DEFAULT_SIMULATOR_HOST, DEFAULT_SIMULATOR_PORT } from './constants';
 import { createSimulator } from './createSimulator';
 import { loadLedger, saveLedger } from './persistence';
@@ -31,6 +32,7 @@ app.use(async (_context, next) => {
   hasUnsavedChanges = true;
 });
 
+app.route('/', createControlRoutes(simulator.control, `http://${hostname}:${port}`));
 app.all('*', async (context) => {
   const response = await simulator.handleRequest(context.req.raw);
   if (response.status === DROPPED_CONNECTION_STATUS) {

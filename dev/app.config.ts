@@ -1,0 +1,17 @@
+// Expo compiles only this file, so tsx loads the TypeScript that it imports.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createNativeConfig } from '../plugins/nativeConfig';
+
+const config: ExpoConfig = {
+  ...createNativeConfig({
+    name: 'Twofold Dev',
+    identifier: 'app.twofold.wallet.dev',
+    assetDirectory: '../assets',
+  }),
+  platforms: ['ios', 'android', 'web'],
+};
+
+export default config;
