@@ -15,7 +15,7 @@ from twofold.top_ups.progress import TopUpStage
 MIN_POLL_INTERVAL = timedelta(seconds=3)
 MAX_POLL_INTERVAL = timedelta(minutes=15)
 BACKOFF_RATIO = 0.25
-# 480 a minute. Orchestra allows about 600.
+# 480 a minute. By default Orchestra allows a key 600 quotes and 6,000 status requests a minute.
 MAX_POLLS_PER_INTERVAL = 24
 # Status reads stop at half of the budget, so that they cannot starve the watcher.
 MAX_READ_POLLS_PER_INTERVAL = MAX_POLLS_PER_INTERVAL // 2
