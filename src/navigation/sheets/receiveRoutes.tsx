@@ -1,5 +1,10 @@
+import { ReceiveScreen } from '../../screens/receive/ReceiveScreen';
 import type { SheetRoutes } from '../routes';
 
-export type ReceiveParamList = Record<never, never>;
+export type ReceiveParamList = {
+  Receive: undefined;
+};
 
-export const receiveRoutes: SheetRoutes<ReceiveParamList> = {};
+export const receiveRoutes: SheetRoutes<ReceiveParamList> = {
+  Receive: { getComponent: () => ReceiveScreen },
+};

@@ -1,0 +1,24 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Sheet } from '../../components/Sheet';
+import { useCloseSheet } from '../../navigation/useSheetNavigation';
+
+/**
+ * A `Sheet` with Close, and with Back unless it is the sheet's first page.
+ * An explicit `onBack` or `onClose` replaces that default, and `undefined` hides the button.
+ */
+export function SheetPage(props: ComponentProps<typeof Sheet>): ReactNode {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstPage = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const closeSheet = useCloseSheet();
+
+  return (
+    <Sheet
+      onBack={isFirstPage ? undefined : () => navigation.goBack()}
+      onClose={closeSheet}
+      {...props}
+    />
+  );
+}
