@@ -1,5 +1,11 @@
+import type { BalanceKind } from '../../domain/money/money';
+import { ConvertScreen } from '../../screens/convert/ConvertScreen';
 import type { SheetRoutes } from '../routes';
 
-export type ConvertParamList = Record<never, never>;
+export type ConvertParamList = {
+  Convert: { from: BalanceKind };
+};
 
-export const convertRoutes: SheetRoutes<ConvertParamList> = {};
+export const convertRoutes: SheetRoutes<ConvertParamList> = {
+  Convert: { getComponent: () => ConvertScreen },
+};

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Sheet } from '../../../components/Sheet';
+import { useCloseSheet } from '../../../navigation/useSheetNavigation';
+
+export function CardStatusScreen(): ReactNode {
+  return <Sheet title="Top up" onClose={useCloseSheet()} />;
+}
