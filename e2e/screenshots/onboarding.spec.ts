@@ -1,0 +1,68 @@
+import { BAD_CHECKSUM_PHRASE } from '../../test-support/phrases';
+import { createTestWallet } from '../../test-support/testWallet';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createWallet, pastePhrase, pickBackupWords, restartLocked } from '../support/onboarding';
+
+const EIGHT_LETTER_PHRASE =
+  'abstract accident acoustic announce artefact attitude bachelor broccoli business category champion champion';
+
+test('create and back up', async ({ page, device }) => {
+  await device.launchApp({ deviceState: { authenticationResult: 'no_screen_lock' } });
+  await page.getByText('Spend dollars').waitFor();
+  await captureScreen(page, 'onboarding/welcome');
+
+  await page.getByRole('button', { name: 'Create wallet' }).click();
+  await page.getByText('Set a screen lock').waitFor();
+  await captureScreen(page, 'onboarding/welcome-no-screen-lock');
+
+  await page.getByRole('button', { name: "I've set one" }).click();
+  await device.updateState({ authenticationResult: 'success' });
+  const words = await createWallet(page);
+  await captureScreen(page, 'onboarding/backup-phrase');
+
+  await page.getByRole('button', { name: 'Next' }).click();
+  await pickBackupWords(page, words, 7);
+  await captureScreen(page, 'onboarding/backup-check');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await captureScreen(page, 'onboarding/backup-check-mismatch');
+});
+
+test('unlock, restore and replace', async ({ page, device }) => {
+  await device.launchUnlockedApp();
+  await restartLocked(device);
+  await captureScreen(page, 'onboarding/unlock');
+
+  await device.updateState({ authenticationResult: 'failed' });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureScreen(page, 'onboarding/unlock-failed');
+
+  await page.getByRole('button', { name: 'Restore with phrase' }).click();
+  await page.getByLabel('Word 1', { exact: true }).click();
+  await page.keyboard.type('legal winner th');
+  await captureScreen(page, 'onboarding/restore-typing');
+
+  await pastePhrase(device, BAD_CHECKSUM_PHRASE);
+  await captureScreen(page, 'onboarding/restore-bad-checksum');
+
+  await pastePhrase(device, EIGHT_LETTER_PHRASE.replace('accident', 'acsident'));
+  await captureScreen(page, 'onboarding/restore-unknown-word');
+
+  await pastePhrase(device, EIGHT_LETTER_PHRASE);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByText('Replace wallet?').waitFor();
+  await captureScreen(page, 'onboarding/restore-replace');
+});
+
+test('unreadable seed', async ({ page, device, simulator }) => {
+  const { storage } = await createTestWallet(simulator);
+  storage.secureItems.clear();
+  await device.launchApp({ storage });
+  await page.getByText('Restore your wallet').waitFor();
+  await captureScreen(page, 'onboarding/unlock-seed-unreadable');
+
+  await page.getByRole('button', { name: 'I lost my phrase' }).click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await captureScreen(page, 'onboarding/unlock-delete-unreadable');
+});
