@@ -10,7 +10,7 @@ import { useTheme } from './ThemeProvider';
 import { useFitScale } from './useFitScale';
 
 const TEXT_VARIANTS = { large: 'amount', medium: 'amountMedium', small: 'amountSmall' } as const;
-const MASK = '••••';
+export const AMOUNT_MASK = '••••';
 
 interface FittedAmountProps {
   /** The formatted amount. `undefined` is an unknown amount and renders a placeholder. */
@@ -37,7 +37,7 @@ export function FittedAmount({
 }: FittedAmountProps): ReactElement {
   const { fontScale } = useTheme();
   const variant = TEXT_VARIANTS[size];
-  const valueText = masked ? MASK : value;
+  const valueText = masked ? AMOUNT_MASK : value;
   const unitText = unit && !masked ? ` ${unit}` : '';
   const opacity = useFadeOnChange(fadesOnChange ? valueText : undefined);
   const { scale, handleLayout } = useFitScale(

@@ -1,7 +1,34 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import type { BalanceKind } from '../../domain/money/money';
+import { usePullToRefresh } from '../shared/usePullToRefresh';
+import type { TabScreenProps } from '../../navigation/routes';
+import { BalancePager } from './BalancePager';
+import { HomeActions } from './HomeActions';
+import { HomeHeader } from './HomeHeader';
+import { HomeNotices } from './HomeNotices';
+import { RecentTransactions } from './RecentTransactions';
+import { useReceiptToast } from './useReceiptToast';
 
-export function HomeScreen(): ReactNode {
-  return <Screen title="Home" hasTabCapsule />;
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
+  const [selectedBalance, setSelectedBalance] = useState<BalanceKind>('cash');
+  const refreshProps = usePullToRefresh();
+  useReceiptToast();
+
+  return (
+    <Screen
+      hasTabCapsule
+      gap="md"
+      refreshControl={<RefreshControl {...refreshProps} />}
+      testID="home"
+    >
+      <HomeHeader />
+      <HomeNotices />
+      <BalancePager selectedBalance={selectedBalance} onSelect={setSelectedBalance} />
+      <HomeActions selectedBalance={selectedBalance} />
+      <RecentTransactions onSeeAll={() => navigation.navigate('History')} />
+    </Screen>
+  );
 }

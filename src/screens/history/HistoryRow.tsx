@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../components/ListRow';
+import type { Transaction } from '../../domain/history/transaction';
+import { useOpenSheet } from '../../navigation/useSheetNavigation';
+import { describeRow, type RowOptions } from './describeRow';
+import { TOP_UP_STATUS_ROUTES } from './topUpStatusRoutes';
+
+interface HistoryRowProps {
+  transaction: Transaction;
+  subtitle: string;
+  options: RowOptions;
+  hasDivider: boolean;
+}
+
+export function HistoryRow({
+  transaction,
+  subtitle,
+  options,
+  hasDivider,
+}: HistoryRowProps): ReactNode {
+  const openSheet = useOpenSheet();
+  const { id, kind, status } = transaction;
+  const statusRoute = status === 'pending' ? TOP_UP_STATUS_ROUTES[kind] : undefined;
+
+  return (
+    <ListRow
+      {...describeRow(transaction, subtitle, options)}
+      hasDivider={hasDivider}
+      testID="history-row"
+      onPress={() => openSheet(statusRoute ?? 'TransactionDetails', { id })}
+    />
+  );
+}
