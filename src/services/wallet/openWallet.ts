@@ -1,6 +1,7 @@
 import type { AppDependencies } from '../../dependencies';
 import { LightningAddressService } from '../addresses/lightningAddressService';
 import { createApiClient } from '../api/apiClient';
+import { FavouriteService } from '../favourites/favouriteService';
 import { HistoryRecords } from '../history/historyRecords';
 import { SwapOrderSync } from '../history/swapOrderSync';
 import { TopUpSync } from '../history/topUpSync';
@@ -65,6 +66,7 @@ export async function openWallet(
     quoteExecutor: new QuoteExecutor({ connection, records, transferSync, sender, state }),
     invoices: network.invoices,
     lightningAddress,
+    favourites: new FavouriteService(store),
     prices: new PriceService(api, store),
     lnurl,
     api,

@@ -1,6 +1,7 @@
 import type { LightningAddressService } from '../addresses/lightningAddressService';
 import type { ApiClient } from '../api/apiClient';
 import type { ObservableValue } from '../device/deviceServices';
+import type { FavouriteService } from '../favourites/favouriteService';
 import type { LnurlClient } from '../lnurl/lnurlClient';
 import type { ConversionQuoter } from '../payments/conversionQuoter';
 import type { PayeeResolver } from '../payments/payeeResolver';
@@ -23,6 +24,7 @@ export interface WalletServices {
   quoteExecutor: QuoteExecutor;
   invoices: InvoiceService;
   lightningAddress: LightningAddressService;
+  favourites: FavouriteService;
   prices: PriceService;
   lnurl: LnurlClient;
   api: ApiClient;

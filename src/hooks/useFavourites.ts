@@ -1,0 +1,68 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useWalletServices } from '../contexts/WalletServicesContext';
+import type { Favourite, FavouriteFields } from '../domain/favourites/favourite';
+import type { Money } from '../domain/money/money';
+import type { FavouriteList, FavouriteService } from '../services/favourites/favouriteService';
+
+const FAVOURITES_QUERY_KEY = ['favourites'];
+
+type FavouriteMutation<Variables> = UseMutationResult<void, Error, Variables>;
+
+function useFavouriteList<Field extends keyof FavouriteList>(
+  field: Field,
+): UseQueryResult<FavouriteList[Field]> {
+  const { favourites } = useWalletServices();
+  return useQuery({
+    queryKey: FAVOURITES_QUERY_KEY,
+    queryFn: () => favourites.listFavourites(),
+    select: (list) => list[field],
+    staleTime: Infinity,
+  });
+}
+
+function useFavouriteMutation<Variables>(
+  writeChange: (service: FavouriteService, variables: Variables) => Promise<void>,
+): FavouriteMutation<Variables> {
+  const { favourites } = useWalletServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => writeChange(favourites, variables),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: FAVOURITES_QUERY_KEY }),
+  });
+}
+
+export function useFavourites(): UseQueryResult<Favourite[]> {
+  return useFavouriteList('favourites');
+}
+
+export function useHasDamagedFavourites(): boolean {
+  return useFavouriteList('hasDamagedRecords').data ?? false;
+}
+
+/** Adds a Favourite if `id` is unset. */
+export function useSaveFavourite(id: string | undefined): FavouriteMutation<FavouriteFields> {
+  return useFavouriteMutation((service, fields) =>
+    id === undefined ? service.addFavourite(fields) : service.updateFavourite(id, fields),
+  );
+}
+
+export function useRemoveFavourite(): FavouriteMutation<Favourite> {
+  return useFavouriteMutation((service, { id }) => service.removeFavourite(id));
+}
+
+export function useRestoreFavourite(): FavouriteMutation<Favourite> {
+  return useFavouriteMutation((service, favourite) => service.restoreFavourite(favourite));
+}
+
+export function useRecordFavouritePayment(): FavouriteMutation<{ target: string; amount: Money }> {
+  return useFavouriteMutation((service, { target, amount }) =>
+    service.recordPayment(target, amount),
+  );
+}
