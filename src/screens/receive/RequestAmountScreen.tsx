@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CenteredContent } from '../../components/CenteredContent';
+import { Keypad } from '../../components/Keypad';
+import { TextField } from '../../components/TextField';
+import type { Money } from '../../domain/money/money';
+import { convertMoney } from '../../domain/money/price';
+import { sanitizeText } from '../../domain/text/sanitizeText';
+import { useAmountEntry } from '../../hooks/useAmountEntry';
+import { usePrice, type Price } from '../../hooks/usePrice';
+import { useIsOffline } from '../../hooks/useWalletSnapshot';
+import type { SheetScreenProps } from '../../navigation/routes';
+import { SheetPage } from '../shared/SheetPage';
+import { SwitchableAmount } from '../shared/SwitchableAmount';
+
+/** In any script, this many characters fit the 639 bytes of a BOLT11 description. */
+const MAX_NOTE_LENGTH = 140;
+const ZERO_SATS: Money = { kind: 'bitcoin', amountMinor: 0n };
+
+/** Returns `undefined` for dollars without a current price. */
+function convertToSats(amount: Money, { tick, isStale }: Price): bigint | undefined {
+  if (amount.kind === 'bitcoin') return amount.amountMinor;
+  return tick && !isStale ? convertMoney(amount, tick).amountMinor : undefined;
+}
+
+export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmount'>): ReactNode {
+  const entry = useAmountEntry(ZERO_SATS);
+  const amountSats = convertToSats(entry.amount, usePrice());
+  const [noteText, setNoteText] = useState('');
+  const note = sanitizeText(noteText);
+  const excessLength = note.length - MAX_NOTE_LENGTH;
+  const noteError =
+    excessLength > 0
+      ? `Up to ${MAX_NOTE_LENGTH} characters fit. Remove ${excessLength}.`
+      : undefined;
+  const isOffline = useIsOffline();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  function openInvoice(): void {
+    navigation.navigate('Invoice', { amountSats: String(amountSats), note: note || undefined });
+  }
+
+  return (
+    <SheetPage
+      title="Request amount"
+      layout="form"
+      gap="sm"
+      footer={
+        <>
+          {!isKeyboardVisible && <Keypad {...entry.keypadProps} />}
+          <Button
+            label="Create invoice"
+            disabled={!amountSats || noteError !== undefined || isOffline}
+            onPress={openInvoice}
+          />
+        </>
+      }
+    >
+      <CenteredContent gap="xs">
+        <SwitchableAmount entry={entry} />
+      </CenteredContent>
+      {isOffline && (
+        <Banner icon="wifi-off" lead="You're offline." message="Connect to create an invoice." />
+      )}
+      {amountSats === undefined && (
+        <Banner
+          variant="warning"
+          message="The bitcoin price is out of date."
+          action={{ label: 'Enter in bitcoin', onPress: () => entry.setAmount(ZERO_SATS) }}
+        />
+      )}
+      <TextField
+        label="Note"
+        labelHidden
+        placeholder="Add a note (optional)"
+        value={noteText}
+        onChangeText={setNoteText}
+        hint={`The payer sees it. Up to ${MAX_NOTE_LENGTH} characters.`}
+        error={noteError}
+        returnKeyType="done"
+      />
+    </SheetPage>
+  );
+}

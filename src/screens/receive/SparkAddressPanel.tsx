@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { GroupedAddress } from '../../components/GroupedAddress';
+import { Text } from '../../components/Text';
+import { useSparkAddress } from '../../hooks/useSparkAddress';
+import { ShareableCode } from './ShareableCode';
+
+export function SparkAddressPanel(): ReactNode {
+  const address = useSparkAddress();
+  return (
+    <ShareableCode label="Spark address" text={address} qrValue={address}>
+      <GroupedAddress address={address} />
+      <Text variant="caption" color="textMuted" align="center">
+        Receives Digital Cash and Bitcoin from Twofold and other Spark wallets.
+      </Text>
+    </ShareableCode>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { DetailRow } from '../../components/DetailRow';
+import { FittedAmount } from '../../components/FittedAmount';
+import { Group } from '../../components/Group';
+import { Text } from '../../components/Text';
+import { BALANCE_NAMES } from '../../constants/balanceNames';
+import { formatMoney, formatMoneyParts } from '../../domain/money/formatMoney';
+import type { Money } from '../../domain/money/money';
+import { convertMoney } from '../../domain/money/price';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { usePrice } from '../../hooks/usePrice';
+import { useIsOffline } from '../../hooks/useWalletSnapshot';
+import type { WalletInvoice } from '../../services/spark/invoiceService';
+import { CountdownRow } from '../shared/CountdownRow';
+import { ShareableCode } from './ShareableCode';
+
+interface UnpaidInvoiceProps {
+  invoice: WalletInvoice;
+  note: string | undefined;
+}
+
+export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode {
+  const format = useMoneyFormat();
+  const { tick, isStale } = usePrice();
+  const isOffline = useIsOffline();
+  const amount: Money = { kind: 'bitcoin', amountMinor: invoice.amountSats };
+  // Upper case selects the alphanumeric QR mode, which needs fewer modules.
+  const qrValue = `lightning:${invoice.encoded}`.toUpperCase();
+
+  return (
+    <>
+      {isOffline && (
+        <Banner
+          icon="wifi-off"
+          lead="You're offline."
+          message="This invoice can still be paid. You'll see the payment once you're back online."
+        />
+      )}
+      <ShareableCode label="Invoice" text={invoice.encoded} qrValue={qrValue}>
+        <View style={styles.amount}>
+          <FittedAmount {...formatMoneyParts(amount, format)} size="small" />
+          {tick && !isStale && (
+            <Text variant="caption" color="textMuted" align="center">
+              ≈ {formatMoney(convertMoney(amount, tick), format)}
+            </Text>
+          )}
+        </View>
+      </ShareableCode>
+      <Group>
+        <CountdownRow label="Expires in" expiresAtMs={invoice.expiresAtMs} />
+        <DetailRow label="Paid into" value={BALANCE_NAMES.bitcoin} />
+        {note !== undefined && <DetailRow label="Note" value={note} />}
+      </Group>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { alignSelf: 'stretch' },
+});
