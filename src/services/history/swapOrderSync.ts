@@ -1,6 +1,6 @@
 import { isSwapOrderFinal } from '../../domain/history/swapOrder';
 import type { Transfer } from '../../domain/history/transfer';
-import type { SwapQuote } from '../../domain/payments/attempt';
+import type { Attempt, SwapQuote } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { SwapOrders } from '../spark/orchestra/swapOrders';
 import type { HistoryRecords } from './historyRecords';
@@ -8,6 +8,8 @@ import { RequestThrottle } from './requestThrottle';
 
 /** Orchestra allows one status request for an order in this time. */
 const STATUS_INTERVAL_MS = 3_000;
+/** No order ends sooner, and asking at once would hold the next request back for a whole interval. */
+const FIRST_STATUS_DELAY_MS = 750;
 const LOOKUP_INTERVAL_MS = 10_000;
 const LOOKUP_BATCH_SIZE = 20;
 
@@ -27,14 +29,11 @@ export class SwapOrderSync {
   /** Follows the swaps in the journal. */
   async syncOwnOrders(): Promise<void> {
     const tracedAttempts = new Set(matchAttempts(this.records.sources).values());
-    const requests = this.records.attempts.listRows().flatMap((attempt) => {
-      const { id, swap, state, transferId } = attempt;
-      const isAbandoned = state === 'expired' && !tracedAttempts.has(attempt);
-      const hasEnded = transferId !== undefined && this.isLookupFinal(transferId);
-      return swap && !isAbandoned && !hasEnded && this.statusThrottle.isDue(id)
-        ? [this.syncOwnOrder(id, swap)]
-        : [];
-    });
+    const requests = this.records.attempts
+      .listRows()
+      .filter((attempt) => attempt.state !== 'expired' || tracedAttempts.has(attempt))
+      .filter((attempt) => this.isStatusDue(attempt))
+      .flatMap(({ id, swap }) => (swap ? [this.syncOwnOrder(id, swap)] : []));
     await Promise.allSettled(requests);
   }
 
@@ -45,6 +44,13 @@ export class SwapOrderSync {
       .sort((first, second) => second.createdAtMs - first.createdAtMs)
       .slice(0, LOOKUP_BATCH_SIZE);
     await Promise.allSettled(deposits.map((deposit) => this.lookUpDeposit(deposit)));
+  }
+
+  private isStatusDue({ id, transferId, createdAtMs }: Attempt): boolean {
+    if (transferId !== undefined && this.isLookupFinal(transferId)) return false;
+    return (
+      Math.abs(Date.now() - createdAtMs) >= FIRST_STATUS_DELAY_MS && this.statusThrottle.isDue(id)
+    );
   }
 
   private isLookupFinal(transferId: string): boolean {
