@@ -1,9 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Group } from '../../components/Group';
-import { playHaptic } from '../../components/haptics';
 import { StatusSummary } from '../../components/StatusSummary';
 import { useCloseSheet } from '../../navigation/useSheetNavigation';
 import { SheetPage } from '../shared/SheetPage';
@@ -13,16 +12,16 @@ interface InvoicePaidPageProps {
   note: string | undefined;
 }
 
+/** Plays no haptic, because `useReceiptToast` plays one for the same payment. */
 export function InvoicePaidPage({ amountText, note }: InvoicePaidPageProps): ReactNode {
   const closeSheet = useCloseSheet();
-  useEffect(() => playHaptic('success'), []);
 
   return (
     <SheetPage onBack={undefined} footer={<Button label="Done" onPress={closeSheet} />}>
       <StatusSummary
         status="success"
-        title={`Received ${amountText}`}
-        message="It's in your Bitcoin balance."
+        title="Invoice paid"
+        message={`${amountText} arrived in Bitcoin.`}
       />
       {note !== undefined && (
         <Group>
