@@ -9,7 +9,7 @@ import { joinLabels } from './joinLabels';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const AMOUNT_COLORS = { default: 'text', credit: 'success', void: 'textMuted' } as const;
+export const AMOUNT_COLORS = { default: 'text', credit: 'success', void: 'textMuted' } as const;
 const MIN_ROW_HEIGHT = 66;
 /** Trailing text that would leave less than this width moves to its own line. */
 const MIN_LEADING_WIDTH = 72;

@@ -1,5 +1,10 @@
+import { TransactionDetailsScreen } from '../../screens/history/TransactionDetailsScreen';
 import type { SheetRoutes } from '../routes';
 
-export type HistoryParamList = Record<never, never>;
+export type HistoryParamList = {
+  TransactionDetails: { id: string };
+};
 
-export const historyRoutes: SheetRoutes<HistoryParamList> = {};
+export const historyRoutes: SheetRoutes<HistoryParamList> = {
+  TransactionDetails: { getComponent: () => TransactionDetailsScreen },
+};

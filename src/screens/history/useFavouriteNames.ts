@@ -1,7 +1,12 @@
-import type { FavouriteNames } from '../../domain/history/transactionTitle';
+import { useMemo } from 'react';
 
-const NO_NAMES: FavouriteNames = new Map();
+import type { FavouriteNames } from '../../domain/history/transactionTitle';
+import { useFavourites } from '../../hooks/useFavourites';
 
 export function useFavouriteNames(): FavouriteNames {
-  return NO_NAMES;
+  const favourites = useFavourites().data;
+  return useMemo(
+    () => new Map(favourites?.map(({ target, name }) => [target, name])),
+    [favourites],
+  );
 }

@@ -3,8 +3,9 @@ import { RefreshControl } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import type { BalanceKind } from '../../domain/money/money';
-import { usePullToRefresh } from '../shared/usePullToRefresh';
 import type { TabScreenProps } from '../../navigation/routes';
+import { FavouritesRow } from '../favourites/FavouritesRow';
+import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { BalancePager } from './BalancePager';
 import { HomeActions } from './HomeActions';
 import { HomeHeader } from './HomeHeader';
@@ -28,6 +29,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
       <HomeNotices />
       <BalancePager selectedBalance={selectedBalance} onSelect={setSelectedBalance} />
       <HomeActions selectedBalance={selectedBalance} />
+      <FavouritesRow />
       <RecentTransactions onSeeAll={() => navigation.navigate('History')} />
     </Screen>
   );

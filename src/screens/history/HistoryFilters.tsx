@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { ChoiceMenu } from '../../components/ChoiceMenu';
+import { joinLabels } from '../../components/joinLabels';
+import type { HistoryFilter } from '../../domain/history/filterHistory';
+
+const BALANCE_OPTIONS = [
+  { value: undefined, label: 'All' },
+  { value: 'cash', label: 'Cash' },
+  { value: 'bitcoin', label: 'Bitcoin' },
+] as const;
+
+const KIND_OPTIONS = [
+  { value: 'send', label: 'Sent' },
+  { value: 'receive', label: 'Received' },
+  { value: 'convert', label: 'Converted' },
+  { value: 'card_topup', label: 'Card top-ups' },
+  { value: 'chain_topup', label: 'Stablecoin top-ups' },
+] as const;
+
+interface HistoryFiltersProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const kindLabel = KIND_OPTIONS.find(({ value }) => value === filter.kind)?.label;
+
+  return (
+    <>
+      <ChipRow variant="scroll">
+        {BALANCE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={value === filter.balance}
+            onPress={() => onChange({ ...filter, balance: value })}
+          />
+        ))}
+        <Chip
+          label={kindLabel ?? 'Type'}
+          aria-label={joinLabels('Type', kindLabel)}
+          selected={kindLabel !== undefined}
+          opensMenu
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </ChipRow>
+      <ChoiceMenu
+        visible={isMenuOpen}
+        title="Type"
+        options={[{ value: undefined, label: 'All types' }, ...KIND_OPTIONS]}
+        selectedValue={filter.kind}
+        onSelect={(kind) => onChange({ ...filter, kind })}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { BALANCE_NAMES } from '../../constants/balanceNames';
+import { formatDateAndTime } from '../../domain/history/formatDate';
+import type { Transaction } from '../../domain/history/transaction';
+import { isDebit, isVoid } from '../../domain/history/transactionAmounts';
+import { shortenCounterparty } from '../../domain/history/transactionTitle';
+import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
+import { getOtherBalanceKind } from '../../domain/money/money';
+
+const IDENTIFIER_END_LENGTH = 6;
+
+/** A detail without a `value` does not apply, and is not shown. */
+export interface Detail {
+  label: string;
+  value: string | undefined;
+  /** What a press copies, and its name in the toast. */
+  copy?: { text: string | undefined; name: string };
+}
+
+function buildIdentifierDetail(label: string, identifier: string | undefined): Detail {
+  const value =
+    identifier &&
+    `${identifier.slice(0, IDENTIFIER_END_LENGTH)}…${identifier.slice(-IDENTIFIER_END_LENGTH)}`;
+  return { label, value, copy: { text: identifier, name: label } };
+}
+
+export function listPartyDetails({ kind, balance, counterparty }: Transaction): Detail[] {
+  const balanceName = BALANCE_NAMES[balance];
+  if (kind === 'send') {
+    const payee = counterparty && shortenCounterparty(counterparty);
+    return [
+      { label: 'From', value: balanceName },
+      { label: 'To', value: payee, copy: { text: counterparty, name: 'Address' } },
+    ];
+  }
+  if (kind === 'convert') {
+    return [
+      { label: 'From', value: balanceName },
+      { label: 'To', value: BALANCE_NAMES[getOtherBalanceKind(balance)] },
+    ];
+  }
+  return [
+    { label: 'From', value: counterparty },
+    { label: 'To', value: balanceName },
+  ];
+}
+
+function getOutputLabel({ kind, status }: Transaction): string {
+  const receiver = kind === 'convert' ? 'You' : 'They';
+  return `${receiver} ${status === 'completed' ? 'got' : 'get'}`;
+}
+
+export function listAmountDetails(transaction: Transaction, format: MoneyFormat): Detail[] {
+  const { balance: kind, amountMinor, feeMinor, output } = transaction;
+  // A top-up that never arrived keeps the fee of its quote, which nobody paid.
+  const hasFee = feeMinor > 0n && (isDebit(transaction) || !isVoid(transaction));
+  return [
+    { label: 'Amount', value: formatMoney({ kind, amountMinor }, format) },
+    { label: 'Fee', value: hasFee ? formatMoney({ kind, amountMinor: feeMinor }, format) : 'None' },
+    {
+      label: getOutputLabel(transaction),
+      value: output && !isVoid(transaction) ? formatMoney(output, format) : undefined,
+    },
+  ];
+}
+
+export function listRecordDetails(transaction: Transaction): Detail[] {
+  const { createdAt, settledAt, externalRef, preimage } = transaction;
+  return [
+    { label: 'Started', value: formatDateAndTime(createdAt) },
+    { label: 'Finished', value: settledAt && formatDateAndTime(settledAt) },
+    buildIdentifierDetail('Reference', externalRef),
+    buildIdentifierDetail('Proof', preimage),
+  ];
+}
