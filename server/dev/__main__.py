@@ -9,11 +9,12 @@ import asyncpg
 
 from dev.app import create_dev_app
 from dev.databases import create_database, drop_database
+from dev.providers import build_dev_providers
 from dev.settings import DevEnvironment, build_dev_settings
-from dev.worker import run_dev_worker
 from twofold.app import create_app, serve_app
 from twofold.logs import configure_logging
 from twofold.providers import Providers
+from twofold.worker import run_worker
 
 COMMANDS = ["create-database", "drop-database", "api", "worker", "openapi"]
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -41,7 +42,7 @@ def main() -> None:
         case "api":
             serve_app(create_dev_app(environment, settings), settings)
         case "worker":
-            run_dev_worker(environment, settings)
+            run_worker(settings, build_dev_providers(environment, settings))
         case "openapi":
             document = create_app(settings, Providers()).openapi()
             OPENAPI_PATH.write_text(json.dumps(document, indent=2) + "\n")

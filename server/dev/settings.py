@@ -26,7 +26,7 @@ def build_dev_settings(environment: DevEnvironment) -> Settings:
         public_url="https://twofold.example",
         lightning_address_domain="twofold.example",
         spark_network="regtest",
-        celery_broker_url="filesystem://localhost",
+        celery_broker_url="memory://localhost",
         # Parallel end-to-end tests all come from one client address.
         rate_limit_per_key=100_000,
         rate_limit_per_client_address=1_000_000,

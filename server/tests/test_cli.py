@@ -88,9 +88,12 @@ def test_api_listens_on_loopback_with_no_access_log():
 
 
 @pytest.mark.usefixtures("example_settings")
-def test_worker_embeds_the_scheduler():
-    with patch("celery.Celery.Worker") as worker_class:
+def test_worker_starts_with_a_scheduler():
+    with (
+        patch("celery.Celery.Worker") as worker_class,
+        patch("twofold.worker.EmbeddedService") as scheduler_class,
+    ):
         main(["worker"])
 
-    assert worker_class.call_args.kwargs["beat"] is True
     worker_class.return_value.start.assert_called_once()
+    scheduler_class.return_value.start.assert_called_once()
