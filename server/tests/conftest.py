@@ -80,7 +80,7 @@ async def app(settings, providers):
     """The API on empty tables."""
     app = create_app(settings, providers)
     async with app.router.lifespan_context(app):
-        async with app.state.context.database.autocommit_engine.connect() as connection:
+        async with app.state.context.database.open_autocommit_connection() as connection:
             for table in reversed(Base.metadata.sorted_tables):
                 await connection.execute(table.delete())
         yield app

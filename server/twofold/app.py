@@ -24,6 +24,9 @@ from twofold.top_ups.routes import router as top_ups_router
 
 logger = structlog.get_logger(__name__)
 
+# Longer than the usual 60 s of a proxy, which would otherwise reuse a connection as it closes.
+KEEP_ALIVE_TIMEOUT_SEC = 75
+
 ROUTERS = [
     addresses_router,
     lnurl_router,
@@ -75,4 +78,5 @@ def serve_app(app: FastAPI, settings: Settings) -> None:
         # `create_app` applies TRUSTED_PROXIES; uvicorn's default would also trust loopback.
         proxy_headers=False,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SEC,
     )

@@ -1,5 +1,7 @@
 from dataclasses import dataclass
+from functools import cached_property
 
+from twofold.addresses.loader import SparkAddressLoader
 from twofold.database import Database
 from twofold.providers import Providers
 from twofold.settings import Settings
@@ -12,3 +14,7 @@ class AppContext:
     settings: Settings
     providers: Providers
     database: Database
+
+    @cached_property
+    def spark_address_loader(self) -> SparkAddressLoader:
+        return SparkAddressLoader(self.database)

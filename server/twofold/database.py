@@ -1,12 +1,18 @@
 """Connection pools and the declarative base of all tables."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 
 from sqlalchemy import DateTime, MetaData, Text
-from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from twofold.settings import DatabaseSettings
+
+# A burst of requests queues for longer than any one query takes.
+QUEUE_TIMEOUT_FACTOR = 3
 
 
 class Base(DeclarativeBase):
@@ -34,25 +40,60 @@ def create_engine(settings: DatabaseSettings, **engine_options: object) -> Async
         },
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=settings.database_timeout_sec,
         hide_parameters=True,
         **engine_options,
     )
+
+
+class ConnectionQueue:
+    """Admits tasks to a pool in arrival order.
+
+    SQLAlchemy's pool lets a new task overtake a waiting one, which under load then times out.
+    """
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self._semaphore = asyncio.Semaphore(settings.database_pool_size)
+        self._timeout_sec = QUEUE_TIMEOUT_FACTOR * settings.database_timeout_sec
+
+    async def __aenter__(self) -> None:
+        async with asyncio.timeout(self._timeout_sec):
+            await self._semaphore.acquire()
+
+    async def __aexit__(self, *_exc_info: object) -> None:
+        self._semaphore.release()
 
 
 class Database:
     """Holds two pools, so that transactions waiting for a slow provider cannot starve reads."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.autocommit_engine = create_engine(
+        self._autocommit_queue = ConnectionQueue(settings)
+        self._autocommit_engine = create_engine(
             settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
+        self._transaction_queue = ConnectionQueue(settings)
         self._transaction_engine = create_engine(settings, pool_pre_ping=True)
-        self.open_read_session = async_sessionmaker(self.autocommit_engine)
-        self.begin_transaction = async_sessionmaker(
-            self._transaction_engine, expire_on_commit=False
-        ).begin
+
+    @asynccontextmanager
+    async def open_autocommit_connection(self) -> AsyncIterator[AsyncConnection]:
+        async with self._autocommit_queue, self._autocommit_engine.connect() as connection:
+            yield connection
+
+    @asynccontextmanager
+    async def open_read_session(self) -> AsyncIterator[AsyncSession]:
+        async with self._autocommit_queue, AsyncSession(self._autocommit_engine) as session:
+            yield session
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commits when the block ends, and rolls back if it raises."""
+        async with (
+            self._transaction_queue,
+            AsyncSession(self._transaction_engine, expire_on_commit=False) as session,
+            session.begin(),
+        ):
+            yield session
 
     async def close_pools(self) -> None:
-        await self.autocommit_engine.dispose()
+        await self._autocommit_engine.dispose()
         await self._transaction_engine.dispose()

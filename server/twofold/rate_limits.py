@@ -44,7 +44,7 @@ async def enforce_rate_limit(database: Database, subject: str, limit: int) -> No
         "expires_at": datetime.fromtimestamp(now + remaining_sec, UTC),
         "subject_hash": hashlib.sha256(subject.encode()).digest(),
     }
-    async with database.autocommit_engine.connect() as connection:
+    async with database.open_autocommit_connection() as connection:
         request_count = (await connection.execute(_INCREMENT_COUNTER, parameters)).scalar_one()
     if request_count > limit:
         raise RateLimitedError(

@@ -13,7 +13,6 @@ from twofold.api.routing import RouteHandler
 from twofold.errors import ApiError
 from twofold.schemas import ApiModel
 
-MSAT_PER_SAT = 1000
 MIN_SENDABLE_SATS = 1
 MAX_SENDABLE_SATS = 10_000_000
 

@@ -8,19 +8,18 @@ from fastapi import APIRouter, Depends, Query, Response
 from twofold.addresses.lnurl import (
     MAX_SENDABLE_SATS,
     MIN_SENDABLE_SATS,
-    MSAT_PER_SAT,
     LnurlErrorResponse,
     LnurlInvoice,
     LnurlPayRequest,
     LnurlRoute,
     build_metadata,
 )
-from twofold.addresses.service import find_spark_address
 from twofold.addresses.usernames import Username
 from twofold.api.dependencies import Context, limit_client_address_rate
-from twofold.database import Database
+from twofold.context import AppContext
 from twofold.errors import NotFoundError
 from twofold.providers import require_provider
+from twofold.spark.bolt11 import MSAT_PER_SAT
 
 MIN_SENDABLE_MSAT = MIN_SENDABLE_SATS * MSAT_PER_SAT
 MAX_SENDABLE_MSAT = MAX_SENDABLE_SATS * MSAT_PER_SAT
@@ -35,7 +34,7 @@ router = APIRouter(
 
 @router.get("/{username}")
 async def get_lnurl_pay_request(username: Username, context: Context) -> LnurlPayRequest:
-    await _require_spark_address(context.database, username)
+    await _require_spark_address(context, username)
     base_url = str(context.settings.public_url).rstrip("/")
     return LnurlPayRequest(
         tag="payRequest",
@@ -56,7 +55,7 @@ async def create_lnurl_invoice(
     context: Context,
 ) -> LnurlInvoice:
     """Returns an invoice that pays the wallet directly, whether or not it is online."""
-    spark_address = await _require_spark_address(context.database, username)
+    spark_address = await _require_spark_address(context, username)
     invoice_issuer = require_provider(context.providers.invoice_issuer, "InvoiceIssuer")
     metadata = build_metadata(username, context.settings.lightning_address_domain)
     invoice = await invoice_issuer.issue_invoice(
@@ -71,8 +70,8 @@ async def answer_cors_preflight() -> Response:
     return Response(status_code=204, headers={"Access-Control-Allow-Headers": "*"})
 
 
-async def _require_spark_address(database: Database, username: str) -> str:
-    spark_address = await find_spark_address(database, username)
+async def _require_spark_address(context: AppContext, username: str) -> str:
+    spark_address = await context.spark_address_loader.find_spark_address(username)
     if spark_address is None:
         raise NotFoundError(f"username={username} is not claimed")
     return spark_address

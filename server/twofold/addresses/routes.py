@@ -25,7 +25,7 @@ class LightningAddress(ApiModel):
 
 @router.get("/address/check")
 async def check_username(username: Username, context: Context) -> UsernameAvailability:
-    available = await service.is_username_available(context.database, username)
+    available = await service.is_username_available(context.spark_address_loader, username)
     return UsernameAvailability(available=available)
 
 

@@ -1,15 +1,11 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from twofold.addresses.loader import SparkAddressLoader
 from twofold.addresses.models import Address
 from twofold.addresses.usernames import is_reserved_username
-from twofold.database import Database
 from twofold.errors import ApiError
-
-_SELECT_SPARK_ADDRESS = select(Address.spark_address).where(
-    Address.username == bindparam("username")
-)
 
 
 class UsernameTakenError(ApiError):
@@ -22,20 +18,14 @@ class AddressAlreadyClaimedError(ApiError):
     code = "address_already_claimed"
 
 
-async def find_spark_address(database: Database, username: str) -> str | None:
-    """Serves the two busiest routes, so it uses a prebuilt statement and no ORM session."""
-    async with database.autocommit_engine.connect() as connection:
-        return await connection.scalar(_SELECT_SPARK_ADDRESS, {"username": username})
-
-
 async def find_username(session: AsyncSession, public_key: bytes) -> str | None:
     return await session.scalar(select(Address.username).where(Address.public_key == public_key))
 
 
-async def is_username_available(database: Database, username: str) -> bool:
+async def is_username_available(loader: SparkAddressLoader, username: str) -> bool:
     if is_reserved_username(username):
         return False
-    return await find_spark_address(database, username) is None
+    return await loader.find_spark_address(username) is None
 
 
 async def claim_username(

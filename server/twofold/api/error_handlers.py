@@ -58,15 +58,17 @@ async def handle_exception(request: Request, error: Exception) -> JSONResponse:
     api_error = convert_exception(error)
     log_failure(request, error, api_error)
     body = api_error.body
-    return JSONResponse(
-        body.model_dump(mode="json", exclude_none=True),
-        api_error.status_code,
-        headers={"Retry-After": str(body.retry_after_sec)} if body.retry_after_sec else None,
-    )
+    response = JSONResponse(body.model_dump(mode="json", exclude_none=True), api_error.status_code)
+    if body.retry_after_sec is not None:
+        response.headers["Retry-After"] = str(body.retry_after_sec)
+    if body.code == "internal_error":
+        # Starlette re-raises an unexpected exception, and uvicorn then drops the connection.
+        response.headers["Connection"] = "close"
+    return response
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    # Starlette re-raises whatever only the `Exception` handler matches, closing the connection.
+    # Starlette treats an exception as unexpected unless a class narrower than `Exception` matches.
     for error_class in (*REQUEST_ERRORS, *DATABASE_ERRORS, Exception):
         app.add_exception_handler(error_class, handle_exception)
 

@@ -74,12 +74,14 @@ async def _lock_record(session: AsyncSession, request: Request) -> IdempotencyRe
     }
     target = get_request_target(request).encode()
     request_hash = hashlib.sha256(target + b"\n" + await request.body()).digest()
-    await session.execute(
+    record: IdempotencyRecord | None = await session.scalar(
         insert(IdempotencyRecord)
         .values(**primary_key, request_hash=request_hash, created_at=datetime.now(UTC))
         .on_conflict_do_nothing()
+        .returning(IdempotencyRecord)
     )
-    record = await session.get_one(IdempotencyRecord, primary_key)
+    if record is None:
+        record = await session.get_one(IdempotencyRecord, primary_key)
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError("Idempotency-Key was used with another path or body")
     return record
