@@ -1,5 +1,6 @@
-# Both belong to the public test phrase "legal winner thank year … yellow".
-SPARK_ADDRESS = "sparkrt1pgss9hl8n9t387qxx0mmy2mhghayx622asq2qazvg093330mftkj5m7lyy9kgz"
+from dev.sample_requests import SPARK_ADDRESS
+
+# The mainnet address of the same public test phrase.
 MAINNET_SPARK_ADDRESS = "spark1pgssxxwkchtyw564vp3sqz45yujmlem5leez7q8mc6fpgt4du873aff0pgk2cv"
 # The key in SPARK_ADDRESS, as the Spark SDK decodes it.
 IDENTITY_KEY_HEX = "02dfe7995713f80633f7b22b7745fa43694aec00a0744c43cb18c5fb4aed2a6fdf"
