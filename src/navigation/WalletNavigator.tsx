@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { useCancelInterruptedCheckout } from '../hooks/useCardPurchase';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { NavigationRoot } from './NavigationRoot';
 import type { WalletParamList } from './routes';
@@ -25,6 +26,7 @@ const SHEET_OPTIONS = Platform.select<NativeStackNavigationOptions>({
 
 export function WalletNavigator(): ReactNode {
   useWalletSync();
+  useCancelInterruptedCheckout();
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -18,6 +18,10 @@ export class ApiError extends Error {
   }
 }
 
+export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof (body as Partial<ErrorResponse> | null | undefined)?.code === 'string';
 }

@@ -18,6 +18,8 @@ import { QuoteExecutor } from '../payments/quoteExecutor';
 import { PriceService } from '../prices/priceService';
 import { createWalletNetwork } from '../spark/walletNetwork';
 import { RecordStore } from '../storage/recordStore';
+import { CardService } from '../top-ups/cardService';
+import { DepositService } from '../top-ups/depositService';
 import { BalanceSync } from './balanceSync';
 import type { WalletServices } from './walletServices';
 import { WalletState } from './walletState';
@@ -68,6 +70,8 @@ export async function openWallet(
     lightningAddress,
     favourites: new FavouriteService(store),
     prices: new PriceService(api, store),
+    cards: new CardService(api, store, network.sparkAddress),
+    deposits: new DepositService(api, network.sparkAddress),
     lnurl,
     api,
     store,

@@ -10,6 +10,8 @@ import type { QuoteExecutor } from '../payments/quoteExecutor';
 import type { PriceService } from '../prices/priceService';
 import type { InvoiceService } from '../spark/invoiceService';
 import type { RecordStore } from '../storage/recordStore';
+import type { CardService } from '../top-ups/cardService';
+import type { DepositService } from '../top-ups/depositService';
 import type { WalletSnapshot } from './walletState';
 import type { WalletSync } from './walletSync';
 
@@ -26,6 +28,8 @@ export interface WalletServices {
   lightningAddress: LightningAddressService;
   favourites: FavouriteService;
   prices: PriceService;
+  cards: CardService;
+  deposits: DepositService;
   lnurl: LnurlClient;
   api: ApiClient;
   /** This wallet's local records. */

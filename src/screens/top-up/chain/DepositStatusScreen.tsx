@@ -1,8 +1,62 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '../../../components/Sheet';
-import { useCloseSheet } from '../../../navigation/useSheetNavigation';
+import {
+  formatDepositSource,
+  getDepositStage,
+  type ChainDeposit,
+} from '../../../domain/top-up/chainDeposit';
+import { useClockValue } from '../../../hooks/useClockValue';
+import { useDeposit } from '../../../hooks/useDeposit';
+import type { SheetScreenProps } from '../../../navigation/routes';
+import { SheetPage } from '../../shared/SheetPage';
+import { QueryPlaceholder } from '../QueryPlaceholder';
+import { ResultActions } from '../ResultActions';
+import { StaleStatusBanner } from '../StaleStatusBanner';
+import { DepositInstructions } from './DepositInstructions';
+import { DepositOutcome } from './DepositOutcome';
+import { DepositProgress } from './DepositProgress';
 
-export function DepositStatusScreen(): ReactNode {
-  return <Sheet title="Top up" onClose={useCloseSheet()} />;
+const CLOCK_INTERVAL_MS = 250;
+
+interface DepositPageProps {
+  deposit: ChainDeposit;
+  banner: ReactNode;
+}
+
+function DepositPage({ deposit, banner }: DepositPageProps): ReactNode {
+  const stage = useClockValue((nowMs) => getDepositStage(deposit, nowMs), CLOCK_INTERVAL_MS);
+  const title = formatDepositSource(deposit);
+
+  if (stage === 'awaiting') {
+    return (
+      <SheetPage title={title} gap="md" footer={<DepositProgress stage={stage} />}>
+        {banner}
+        <DepositInstructions deposit={deposit} />
+      </SheetPage>
+    );
+  }
+
+  const canStartAgain = stage !== 'detected' && stage !== 'credited';
+  return (
+    <SheetPage
+      title={title}
+      footer={<ResultActions restartRoute={canStartAgain ? 'DepositSource' : undefined} />}
+    >
+      {banner}
+      <DepositOutcome deposit={deposit} stage={stage} />
+      <DepositProgress stage={stage} />
+    </SheetPage>
+  );
+}
+
+export function DepositStatusScreen({ route }: SheetScreenProps<'DepositStatus'>): ReactNode {
+  const query = useDeposit(route.params.id);
+  if (!query.data) return <QueryPlaceholder title="Top-up" subject="status" query={query} />;
+
+  return (
+    <DepositPage
+      deposit={query.data}
+      banner={query.isError && <StaleStatusBanner onRetry={() => void query.refetch()} />}
+    />
+  );
 }

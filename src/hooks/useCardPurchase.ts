@@ -1,0 +1,75 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useWalletServices } from '../contexts/WalletServicesContext';
+import type {
+  CardAvailability,
+  CardCheckout,
+  CardOrder,
+  CardPurchase,
+  CardQuote,
+} from '../domain/top-up/cardPurchase';
+import { useCreateTopUp, type TopUpCreation } from './useCreateTopUp';
+import { useTopUpStatus } from './useTopUpStatus';
+
+const POLL_INTERVAL_MS = 3_000;
+
+export function useCardAvailability(): UseQueryResult<CardAvailability> {
+  const { cards } = useWalletServices();
+  const countryCode = useDependencies().device.region.getCountryCode();
+  return useQuery({
+    queryKey: ['card', 'availability', countryCode],
+    queryFn: () => cards.fetchAvailability(countryCode),
+  });
+}
+
+export function useCardQuote(order: CardOrder, isEnabled: boolean): UseQueryResult<CardQuote> {
+  const { cards } = useWalletServices();
+  return useQuery({
+    queryKey: ['card', 'quote', order.countryCode, String(order.amountCents)],
+    queryFn: () => cards.fetchQuote(order),
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+}
+
+export function useCreateCheckout(): TopUpCreation<CardOrder, CardCheckout> {
+  const { cards } = useWalletServices();
+  return useCreateTopUp((order, idempotencyKey) => cards.createCheckout(order, idempotencyKey));
+}
+
+export function useCardPurchase(id: string): UseQueryResult<CardPurchase> {
+  const { cards } = useWalletServices();
+  return useTopUpStatus({
+    queryKey: ['card', 'purchase', id],
+    queryFn: () => cards.fetchPurchase(id),
+    intervalMs: POLL_INTERVAL_MS,
+  });
+}
+
+/** The status is fetched again afterwards, so that a late reply cannot overwrite a newer one. */
+export function useCancelPurchase(id: string): UseMutationResult<void, Error, void> {
+  const { cards } = useWalletServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => cards.cancelPurchase(id),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['card', 'purchase', id] }),
+  });
+}
+
+/** Runs on unlock. After a failure, it runs again on resume and on reconnection. */
+export function useCancelInterruptedCheckout(): void {
+  const { cards } = useWalletServices();
+  useQuery({
+    queryKey: ['card', 'interrupted-checkout'],
+    queryFn: () => cards.cancelInterruptedCheckout().then(() => null),
+    staleTime: Infinity,
+    notifyOnChangeProps: [],
+  });
+}

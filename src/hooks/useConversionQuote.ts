@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useWalletServices } from '../contexts/WalletServicesContext';
+import {
+  isQuoteExpired,
+  type ConversionQuote,
+  type ConversionRequest,
+} from '../domain/payments/quote';
+import { hasErrorCode } from '../domain/walletError';
+import { useHasExpired } from './useCountdown';
+import { useWalletSnapshot } from './useWalletSnapshot';
+
+const SETTLING_RETRY_COUNT = 10;
+const SETTLING_RETRY_DELAY_MS = 1_000;
+
+export interface DisplayedQuote extends ConversionQuote {
+  replacesExpiredQuote: boolean;
+}
+
+interface ConversionQuoteState {
+  /** Always unexpired, and always for the current request and balance. */
+  quote: DisplayedQuote | undefined;
+  error: Error | null;
+  refetchQuote: () => void;
+}
+
+/** Keeps a quote for `request` current while `isEnabled`, replacing each one as it expires. */
+export function useConversionQuote(
+  request: ConversionRequest,
+  isEnabled: boolean,
+): ConversionQuoteState {
+  const { conversionQuoter } = useWalletServices();
+  const balanceMinor = useWalletSnapshot('balances')?.[request.from].amountMinor;
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['conversion-quote', request.from, `${request.amountMinor}`, `${balanceMinor}`],
+    queryFn: async ({ client, queryKey }): Promise<DisplayedQuote> => {
+      const previous = client.getQueryData<DisplayedQuote>(queryKey);
+      const replacesExpiredQuote = previous !== undefined && isQuoteExpired(previous, Date.now());
+      return { ...(await conversionQuoter.quoteConversion(request)), replacesExpiredQuote };
+    },
+    enabled: isEnabled,
+    gcTime: 0,
+    // A refetch on resume would change the figures without a notice.
+    staleTime: Infinity,
+    retry: (failureCount, failure) =>
+      hasErrorCode(failure, 'balance_settling') && failureCount < SETTLING_RETRY_COUNT,
+    retryDelay: SETTLING_RETRY_DELAY_MS,
+  });
+  const hasExpired = useHasExpired(data?.expiresAtMs);
+  const expiredQuoteId = hasExpired ? data?.id : undefined;
+
+  useEffect(() => {
+    if (isEnabled && expiredQuoteId) void refetch();
+  }, [isEnabled, expiredQuoteId, refetch]);
+
+  return {
+    quote: hasExpired || isFetching || error ? undefined : data,
+    error: isFetching ? null : error,
+    refetchQuote: () => void refetch(),
+  };
+}

@@ -1,0 +1,37 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { useWalletServices } from '../contexts/WalletServicesContext';
+import type { ChainDeposit, DepositOrder, DepositRoute } from '../domain/top-up/chainDeposit';
+import { useCreateTopUp, type TopUpCreation } from './useCreateTopUp';
+import { useTopUpStatus } from './useTopUpStatus';
+
+const POLL_INTERVAL_MS = 10_000;
+const ROUTES_STALE_TIME_MS = 60_000;
+
+export function useDepositRoutes(): UseQueryResult<DepositRoute[]> {
+  const { deposits } = useWalletServices();
+  return useQuery({
+    queryKey: ['deposit-routes'],
+    queryFn: () => deposits.fetchRoutes(),
+    staleTime: ROUTES_STALE_TIME_MS,
+  });
+}
+
+export function useCreateDeposit(): TopUpCreation<DepositOrder, ChainDeposit> {
+  const { deposits } = useWalletServices();
+  const queryClient = useQueryClient();
+  return useCreateTopUp(async (order, idempotencyKey) => {
+    const deposit = await deposits.createDeposit(order, idempotencyKey);
+    queryClient.setQueryData(['deposit', deposit.id], deposit);
+    return deposit;
+  });
+}
+
+export function useDeposit(id: string): UseQueryResult<ChainDeposit> {
+  const { deposits } = useWalletServices();
+  return useTopUpStatus({
+    queryKey: ['deposit', id],
+    queryFn: () => deposits.fetchDeposit(id),
+    intervalMs: POLL_INTERVAL_MS,
+  });
+}

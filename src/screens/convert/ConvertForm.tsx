@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { DetailRow } from '../../components/DetailRow';
+import { Keypad } from '../../components/Keypad';
+import { useBreakpoints } from '../../components/useBreakpoints';
+import { BALANCE_NAMES } from '../../constants/balanceNames';
+import { usePreferences } from '../../contexts/PreferencesContext';
+import { formatMoney } from '../../domain/money/formatMoney';
+import { getOtherBalanceKind, type BalanceKind } from '../../domain/money/money';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { KeypadError } from '../shared/KeypadError';
+import { SheetPage } from '../shared/SheetPage';
+import { ConversionCards } from './ConversionCards';
+import { QuoteDetails } from './QuoteDetails';
+import { useConversion, type Conversion } from './useConversion';
+import { useConversionForm } from './useConversionForm';
+
+function ConfirmButton({ conversion }: { conversion: Conversion }): ReactNode {
+  const { quote, problem, isExecuting, confirmQuote, retryQuote } = conversion;
+  if (problem?.isRetryable) return <Button label="Try again" onPress={retryQuote} />;
+  return (
+    <Button
+      label={quote?.replacesExpiredQuote ? 'Confirm new quote' : 'Confirm'}
+      disabled={!quote || problem !== undefined}
+      busy={isExecuting}
+      onPress={confirmQuote}
+    />
+  );
+}
+
+export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): ReactNode {
+  const format = useMoneyFormat();
+  const { isShort } = useBreakpoints();
+  const { isBalanceHidden } = usePreferences();
+  const form = useConversionForm(initialSource);
+  const conversion = useConversion(form.request);
+  const { request, sourceBalance } = form;
+  const { quote, problem, isExecuting } = conversion;
+  const balanceText =
+    sourceBalance && !isBalanceHidden ? formatMoney(sourceBalance, format) : undefined;
+
+  function renderDetails(): ReactNode {
+    if (problem) return <KeypadError message={problem.message} />;
+    if (request.amountMinor !== 0n) {
+      return <QuoteDetails quote={quote} sourceBalance={sourceBalance} />;
+    }
+    if (!isShort || !balanceText) return null;
+    return <DetailRow size="small" label={BALANCE_NAMES[request.from]} value={balanceText} />;
+  }
+
+  return (
+    <SheetPage
+      title={isShort ? `Convert to ${BALANCE_NAMES[getOtherBalanceKind(request.from)]}` : 'Convert'}
+      gap={isShort ? 'xs' : 'sm'}
+      {...(isExecuting && { onBack: undefined, onClose: undefined })}
+      footer={
+        <>
+          <Keypad {...form.keypadProps} disabled={isExecuting} />
+          <ConfirmButton conversion={conversion} />
+        </>
+      }
+    >
+      <ConversionCards form={form} conversion={conversion} balanceText={balanceText} />
+      {renderDetails()}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,32 @@
+import { playHaptic } from '../../components/haptics';
+import { useToast } from '../../components/ToastProvider';
+import { BALANCE_NAMES } from '../../constants/balanceNames';
+import { useWalletServices } from '../../contexts/WalletServicesContext';
+import { formatMoney } from '../../domain/money/formatMoney';
+import type { ConversionQuote } from '../../domain/payments/quote';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+
+/** Returns a function that reports a conversion's start and, after the sheet has closed, its result. */
+export function useConversionToasts(): (transactionId: string, quote: ConversionQuote) => void {
+  const { snapshot } = useWalletServices();
+  const { showToast } = useToast();
+  const format = useMoneyFormat();
+
+  return (transactionId, { from, to, inMinor }) => {
+    const amount = formatMoney({ kind: from, amountMinor: inMinor }, format);
+    const unsubscribe = snapshot.subscribe(reportResult);
+
+    function reportResult(): void {
+      const { recentTransactions } = snapshot.getValue();
+      const status = recentTransactions?.find(({ id }) => id === transactionId)?.status;
+      if (status === undefined || status === 'pending') return;
+      unsubscribe();
+      playHaptic(status === 'completed' ? 'success' : 'failure');
+      if (status === 'completed') showToast(`Converted ${amount} to ${BALANCE_NAMES[to]}`);
+      else showToast(`Couldn't convert ${amount}. It returns to ${BALANCE_NAMES[from]}.`, 'danger');
+    }
+
+    showToast(`Converting ${amount} to ${BALANCE_NAMES[to]}`, 'neutral');
+    reportResult();
+  };
+}
