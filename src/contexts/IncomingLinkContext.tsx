@@ -18,8 +18,8 @@ export function IncomingLinkProvider({ children }: { children: ReactNode }): Rea
   return <IncomingLinkContext value={pendingUrl}>{children}</IncomingLinkContext>;
 }
 
-/** Calls `onLink` once for each link, starting with the one queued while the app was locked. */
-export function useIncomingLink(onLink: (url: string) => void): void {
+/** Calls `onLink` once for each link, starting with the one queued while locked or `isPaused`. */
+export function useIncomingLink(onLink: (url: string) => void, { isPaused = false } = {}): void {
   const pendingUrl = use(IncomingLinkContext);
   if (!pendingUrl) throw new Error('useIncomingLink was called outside IncomingLinkProvider');
 
@@ -31,7 +31,8 @@ export function useIncomingLink(onLink: (url: string) => void): void {
   });
 
   useEffect(() => {
+    if (isPaused) return undefined;
     takePendingUrl();
     return pendingUrl.subscribe(() => takePendingUrl());
-  }, [pendingUrl]);
+  }, [pendingUrl, isPaused]);
 }

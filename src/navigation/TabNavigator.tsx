@@ -2,10 +2,12 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { TabCapsule } from '../components/TabCapsule';
+import { useIsOffline } from '../hooks/useWalletSnapshot';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
+import { usePaymentLinks } from './usePaymentLinks';
 import { useOpenSheet } from './useSheetNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,11 +20,14 @@ const TABS = [
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const openSheet = useOpenSheet();
+  const isOffline = useIsOffline();
+  usePaymentLinks();
   return (
     <TabCapsule
       tabs={TABS}
       selectedKey={TABS[state.index]?.key ?? 'Home'}
       onSelect={(name) => navigation.navigate(name)}
+      quickPayDisabled={isOffline}
       onQuickPay={() => openSheet('QuickPay')}
     />
   );

@@ -1,16 +1,30 @@
+import type { PaymentInputErrorCode } from '../../domain/payment-input/paymentInput';
 import { ConfirmScreen } from '../../screens/send/ConfirmScreen';
+import { InvalidLinkScreen } from '../../screens/send/InvalidLinkScreen';
+import { PaymentResultScreen } from '../../screens/send/PaymentResultScreen';
 import { QuickPayScreen } from '../../screens/send/QuickPayScreen';
 import { TapToPayScreen } from '../../screens/send/TapToPayScreen';
 import type { SheetRoutes } from '../routes';
 
+interface ConfirmParams {
+  /** A canonical payment input. Raw text can be a recovery phrase, so it is never a param. */
+  text: string;
+  /** Prefills the last amount and balance of this Favourite. */
+  favouriteId?: string;
+}
+
 export type SendParamList = {
   QuickPay: undefined;
   TapToPay: undefined;
-  Confirm: { text: string; favouriteId?: string };
+  Confirm: ConfirmParams;
+  PaymentResult: { id: string; retryParams: ConfirmParams };
+  InvalidLink: { errorCode: PaymentInputErrorCode };
 };
 
 export const sendRoutes: SheetRoutes<SendParamList> = {
   QuickPay: { getComponent: () => QuickPayScreen },
   TapToPay: { getComponent: () => TapToPayScreen },
   Confirm: { getComponent: () => ConfirmScreen },
+  PaymentResult: { getComponent: () => PaymentResultScreen, options: { animation: 'fade' } },
+  InvalidLink: { getComponent: () => InvalidLinkScreen },
 };

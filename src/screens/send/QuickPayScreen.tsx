@@ -1,9 +1,76 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '../../components/Sheet';
-import { useCloseSheet } from '../../navigation/useSheetNavigation';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useNfcAvailability } from '../../hooks/useNfcAvailability';
+import { useIsOffline } from '../../hooks/useWalletSnapshot';
+import type { SheetScreenProps } from '../../navigation/routes';
+import { ConnectionBanner } from '../home/ConnectionBanner';
+import { SheetPage } from '../shared/SheetPage';
+import { CameraDenied } from './CameraDenied';
+import { PayeeField } from './PayeeField';
+import { useCameraAccess } from './useCameraAccess';
+import { useInputSubmission } from './useInputSubmission';
+import { Viewfinder } from './Viewfinder';
 
-export function QuickPayScreen(): ReactNode {
-  const closeSheet = useCloseSheet();
-  return <Sheet title="Quick Pay" onClose={closeSheet} />;
+export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): ReactNode {
+  const { scanner } = useDependencies().device;
+  const hasCameraAccess = useCameraAccess();
+  const nfcAvailability = useNfcAvailability() ?? 'absent';
+  const isOffline = useIsOffline();
+  const submission = useInputSubmission((text) => navigation.navigate('Confirm', { text }));
+  const { state } = submission;
+  const isBusy = state.status === 'resolving';
+
+  async function submitPhoto(): Promise<void> {
+    const photo = await scanner.scanPhoto().catch(() => ({ status: 'no_code' }) as const);
+    if (photo.status === 'found') submission.submitText(photo.text);
+    if (photo.status === 'no_code')
+      submission.rejectInput("Couldn't find a QR code in that photo. Try a sharper or closer one.");
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="outline"
+        icon="star"
+        label="Favourites"
+        onPress={() => navigation.navigate('Favourites')}
+      />
+      {nfcAvailability !== 'absent' && (
+        <Button
+          variant="outline"
+          icon="contactless"
+          label="Tap to pay"
+          onPress={() => navigation.navigate('TapToPay')}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <SheetPage title="Quick Pay" layout="form" gap="md" footer={footer}>
+      {hasCameraAccess === false ? (
+        <CameraDenied isBusy={isBusy} onChoosePhoto={() => void submitPhoto()} />
+      ) : (
+        <Viewfinder
+          hasAccess={hasCameraAccess === true}
+          isBusy={isBusy}
+          onScan={submission.submitScan}
+          onChoosePhoto={() => void submitPhoto()}
+        />
+      )}
+      {isOffline && <ConnectionBanner />}
+      {state.status === 'rejected' && (
+        <Banner
+          variant="danger"
+          message={state.message}
+          action={{ label: 'OK', onPress: submission.resetSubmission }}
+        />
+      )}
+      <PayeeField submission={submission} />
+    </SheetPage>
+  );
 }

@@ -83,6 +83,9 @@ export class PaymentPlanner {
         ? destination
         : await this.requestInvoice(destination.request, outputUnits, comment);
     assertInvoiceUnexpired(invoice.expiresAtMs, Date.now());
+    if (balance === 'cash' && successAction?.tag === 'aes') {
+      throw new WalletError('wrong_balance', 'A swap returns no preimage to decrypt tag=aes');
+    }
 
     const plan =
       balance === 'cash'

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { AmountStep } from './AmountStep';
+import { ReviewStep } from './ReviewStep';
+import { usePayment, type PaymentOptions } from './usePayment';
+
+/** Starts at the review when the amount is known, and otherwise at the keypad. */
+export function PaymentForm(options: PaymentOptions): ReactNode {
+  const { payee, initialAmount } = options;
+  const navigation = useNavigation();
+  const payment = usePayment(options);
+  const [step, setStep] = useState<'prefilled_review' | 'amount' | 'review'>(
+    payee.fixedAmount || initialAmount ? 'prefilled_review' : 'amount',
+  );
+  const openKeypad = (): void => setStep('amount');
+
+  usePreventRemove(payment.isPaying || step === 'review', ({ data: { action } }) => {
+    // During a payment, only the reset that shows its result may remove this screen.
+    if (payment.isPaying && action.type !== 'RESET') return;
+    if (action.type === 'GO_BACK') openKeypad();
+    else navigation.dispatch(action);
+  });
+
+  if (step === 'amount') return <AmountStep payment={payment} onReview={() => setStep('review')} />;
+  if (step === 'review') return <ReviewStep payment={payment} onBack={openKeypad} />;
+  return <ReviewStep payment={payment} onEditAmount={payee.fixedAmount ? undefined : openKeypad} />;
+}

@@ -1,0 +1,62 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { playHaptic } from '../../components/haptics';
+import { StatusSummary } from '../../components/StatusSummary';
+import { formatTargetLabel } from '../../domain/favourites/favouriteTarget';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { useTransaction } from '../../hooks/useWalletSnapshot';
+import type { SheetScreenProps } from '../../navigation/routes';
+import { useCloseSheet } from '../../navigation/useSheetNavigation';
+import { SheetPage } from '../shared/SheetPage';
+import { describeResult } from './describeResult';
+import { PaymentReceipt } from './PaymentReceipt';
+
+export function PaymentResultScreen({
+  navigation,
+  route,
+}: SheetScreenProps<'PaymentResult'>): ReactNode {
+  const { id, retryParams } = route.params;
+  const transaction = useTransaction(id);
+  const format = useMoneyFormat();
+  const closeSheet = useCloseSheet();
+  const target = transaction?.reusableTarget;
+  const result = describeResult(transaction, target && formatTargetLabel(target), format);
+  // An expired payment can still turn up, so only a failed one is offered again.
+  const canRetry = transaction?.status === 'failed' && !transaction.isRefundPending;
+
+  useEffect(() => {
+    if (result.status === 'success') playHaptic('success');
+    if (result.status === 'failed') playHaptic('failure');
+  }, [result.status]);
+
+  const footer = (
+    <>
+      {canRetry ? (
+        <Button label="Try again" onPress={() => navigation.replace('Confirm', retryParams)} />
+      ) : (
+        <Button label="Done" onPress={closeSheet} />
+      )}
+      <Button
+        variant="outline"
+        label="View details"
+        disabled={!transaction}
+        onPress={() => navigation.navigate('TransactionDetails', { id })}
+      />
+    </>
+  );
+
+  return (
+    <SheetPage footer={footer}>
+      <StatusSummary {...result} />
+      {transaction?.status === 'completed' && <PaymentReceipt transaction={transaction} />}
+      {result.status === 'pending' && (
+        <Banner
+          lead="No need to pay again."
+          message="You can close this. History will show how it ends."
+        />
+      )}
+    </SheetPage>
+  );
+}
