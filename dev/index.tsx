@@ -20,9 +20,12 @@ function createPhoneDependencies(): AppDependencies {
 }
 
 function createPreviewDependencies(): AppDependencies {
-  const launchOptions = window.twofoldLaunchOptions;
-  const origins = launchOptions?.origins ?? devOrigins;
-  return createDevDependencies(createPreviewDevice(origins, launchOptions), origins, fetch);
+  const launchOptions = window.twofoldLaunchOptions ?? {
+    origins: devOrigins,
+    deviceState: {},
+    usesControlPage: true,
+  };
+  return createDevDependencies(createPreviewDevice(launchOptions), launchOptions.origins, fetch);
 }
 
 const dependencies =

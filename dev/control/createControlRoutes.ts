@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
+import { toString as renderQrCode } from 'qrcode';
 
 import { formatDecimal } from '../../src/domain/money/decimal';
 import { roundUnitsDown } from '../../src/domain/money/networkUnits';
@@ -44,6 +45,10 @@ export function createControlRoutes(simulator: SimulatorControl, simulatorUrl: s
 
   routes.get('/', (context) => context.html(renderPage(FORMS)));
   routes.get('/control/static/*', serveStatic({ root: path.dirname(__dirname) }));
+  routes.get('/control/qr-code', async (context) => {
+    const image = await renderQrCode(context.req.query('text') ?? '', { type: 'svg' });
+    return context.body(image, 200, { 'Content-Type': 'image/svg+xml' });
+  });
   routes.route('/control/devices', relay.routes);
   routes.get('/control/status', async (context) =>
     context.json({ wallets: await listWallets(simulator), devices: relay.listDevices() }),

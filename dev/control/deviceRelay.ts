@@ -27,6 +27,10 @@ export class DeviceRelay {
       const device = this.devices.get(context.req.param('id'));
       if (device) device.state = await context.req.json<DeviceState>();
       return context.body(null, 204);
+    })
+    .patch('/:id', async (context) => {
+      await this.updateDevice(context.req.param('id'), await context.req.json());
+      return context.body(null, 204);
     });
 
   /** Lists the most recently opened tab first. */

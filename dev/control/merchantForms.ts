@@ -10,7 +10,7 @@ const medium = {
     clipboard: 'Clipboard text',
     photo: 'QR code in a photo',
     link: 'Link that opens the app',
-    page: 'Text on this page only',
+    page: 'QR code for a real phone',
   },
 };
 

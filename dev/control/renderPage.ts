@@ -33,6 +33,7 @@ function renderForm({ title, fields, submitLabel }: ControlForm, index: number):
     ${rows}
     <button>${submitLabel}</button>
     <output></output>
+    <img alt="QR code" hidden />
   </form>`;
 }
 

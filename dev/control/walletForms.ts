@@ -4,12 +4,11 @@ import { createDevFetch } from '../devFetch';
 import type { DevOrigins } from '../devOrigins';
 import { defineForm, DOLLARS, INTEGER } from './controlForm';
 
-/** Throws the body of an HTTP error or of an LNURL error, which has status 200. */
+/** Throws the `message` of an API error, or the `reason` of an LNURL error at any status. */
 async function readJson<Body>(response: Response): Promise<Body> {
-  if (!response.ok) throw new Error(await response.text());
-  const body = (await response.json()) as Body & { reason?: string };
-  if (body.reason) throw new Error(body.reason);
-  return body;
+  const body = (await response.json()) as { reason?: string; message?: string } | null;
+  if (!response.ok || body?.reason) throw new Error(body?.reason ?? body?.message);
+  return body as Body;
 }
 
 async function requestInvoice(address: string, sats: bigint, origins: DevOrigins): Promise<string> {
@@ -79,7 +78,7 @@ export const depositForm = defineForm({
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ depositAddress, amount: amount || undefined, outcome }),
     });
-    if (!response.ok) throw new Error(await response.text());
+    await readJson(response);
     return `Sent to ${depositAddress}.`;
   },
 });

@@ -1,5 +1,4 @@
 import type { DeviceDependencies } from '../createDevDependencies';
-import type { DevOrigins } from '../devOrigins';
 import { createFakeDevice } from '../fakes/device/createFakeDevice';
 import type { DeviceStore } from '../fakes/device/deviceStore';
 import { BrowserFrame } from './BrowserFrame';
@@ -11,20 +10,17 @@ import type { LaunchOptions } from './previewGlobals';
 /** Lets a person paste what the app copied into another window. */
 function mirrorClipboard(store: DeviceStore): void {
   const { getValue, subscribe } = store.observe((state) => state.clipboardText);
-  subscribe(() => {
-    // Only a focused page in a secure context may write to the clipboard.
-    if (document.hasFocus() && isSecureContext) void navigator.clipboard.writeText(getValue());
-  });
+  subscribe(() => void navigator.clipboard.writeText(getValue()).catch(console.warn));
 }
 
-/** With `launchOptions` a test drives the device, and without them the control page does. */
-export function createPreviewDevice(
-  origins: DevOrigins,
-  launchOptions?: LaunchOptions,
-): DeviceDependencies {
-  const store = createPreviewDeviceStore(launchOptions?.deviceState);
+export function createPreviewDevice({
+  origins,
+  deviceState,
+  usesControlPage,
+}: LaunchOptions): DeviceDependencies {
+  const store = createPreviewDeviceStore(deviceState);
   window.twofoldDevice = store;
-  if (!launchOptions) {
+  if (usesControlPage) {
     connectToControlPage(store, origins.simulatorUrl);
     mirrorClipboard(store);
   }

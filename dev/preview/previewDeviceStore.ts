@@ -13,7 +13,7 @@ const RELEASED_RESOURCES: Partial<DeviceState> = {
 };
 
 /** One browser tab is one device. A reload restarts the app and keeps the device's settings. */
-export function createPreviewDeviceStore(initialState: Partial<DeviceState> = {}): DeviceStore {
+export function createPreviewDeviceStore(initialState: Partial<DeviceState>): DeviceStore {
   const savedState = sessionStorage.getItem(SESSION_KEY);
   const store = new DeviceStore(
     savedState === null

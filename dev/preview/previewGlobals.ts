@@ -6,6 +6,8 @@ import type { DeviceStore } from '../fakes/device/deviceStore';
 export interface LaunchOptions {
   origins: DevOrigins;
   deviceState: Partial<DeviceState>;
+  /** Reports the device's state, clipboard included, to the control page. */
+  usesControlPage: boolean;
 }
 
 declare global {

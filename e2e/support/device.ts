@@ -16,6 +16,7 @@ import { emulatePhone, REGULAR_PHONE } from './phones';
 
 interface DeviceOptions {
   deviceState?: Partial<DeviceState>;
+  usesControlPage?: boolean;
 }
 
 function listStorageEntries(storage: DeviceStorage): [string, string][] {
@@ -37,9 +38,10 @@ export class Device {
   /** Starts the app for the first time. Without `storage` it is a fresh install. */
   async launchApp({
     deviceState = {},
+    usesControlPage = false,
     storage = createEmptyStorage(),
   }: DeviceOptions & { storage?: DeviceStorage } = {}): Promise<void> {
-    const options: LaunchOptions = { origins: ORIGINS, deviceState };
+    const options: LaunchOptions = { origins: ORIGINS, deviceState, usesControlPage };
     await this.page.addInitScript(
       ({ options, entries }) => {
         if (window !== window.top) return;
@@ -58,10 +60,11 @@ export class Device {
   /** Starts the app with a stored wallet, and waits for Home. */
   async launchUnlockedApp({
     deviceState,
+    usesControlPage,
     ...walletOptions
   }: DeviceOptions & TestWalletOptions = {}): Promise<TestWallet> {
     const wallet = await createTestWallet(this.simulator, walletOptions);
-    await this.launchApp({ deviceState, storage: wallet.storage });
+    await this.launchApp({ deviceState, usesControlPage, storage: wallet.storage });
     await this.waitForHome();
     return wallet;
   }

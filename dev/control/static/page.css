@@ -63,6 +63,10 @@ dl {
   gap: 8px;
 }
 
+section label {
+  grid-template-columns: 4em minmax(0, 1fr);
+}
+
 input,
 select,
 button {

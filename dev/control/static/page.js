@@ -7,7 +7,7 @@ function updateSelect(selectId, items) {
   const select = document.getElementById(selectId);
   const selectedItem = items.find(({ id }) => id === select.value);
   const options = [
-    new Option(items.length > 0 ? `Latest (${items[0].label})` : 'None yet', ''),
+    new Option(items.length > 0 ? `Latest: ${items[0].label}` : 'None yet', ''),
     ...items.map((item) => new Option(item.label, item.id, false, item === selectedItem)),
   ];
   // Replacing the options would close an open menu.
@@ -65,6 +65,16 @@ document.addEventListener('submit', async (event) => {
   }));
   output.value = text;
   output.classList.toggle('error', isError);
+  const image = event.target.querySelector('img');
+  image.hidden = isError || event.target.elements.medium?.value !== 'page';
+  if (!image.hidden) image.src = `/control/qr-code?${new URLSearchParams({ text })}`;
+});
+
+// The app's Paste button reads the fake clipboard, so text copied here goes there too.
+document.addEventListener('copy', async () => {
+  const body = JSON.stringify({ clipboardText: document.getSelection().toString() });
+  const { device } = await refreshTargets();
+  if (device) await fetch(`/control/devices/${device}`, { method: 'PATCH', body });
 });
 
 setInterval(refreshTargets, REFRESH_INTERVAL_MS);
