@@ -1,4 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import Papa from 'papaparse';
+
+import type { Device } from './device';
 
 /** `expected` is the text of each card's amount. Home need not be the screen in view. */
 export async function expectBalances(page: Page, expected: { cash: string; bitcoin: string }) {
@@ -29,4 +32,13 @@ export function readHistoryRows(page: Page): Promise<string[]> {
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
         .map((row) => (row.ariaLabel ?? '').replace(/, \d+:\d\d$/, '')),
     );
+}
+
+/** Presses History's export button, and returns the shared file's records by column name. */
+export async function exportHistory(device: Device): Promise<Record<string, string>[]> {
+  await device.updateState({ sharedFiles: [] });
+  await device.page.getByRole('button', { name: 'Export as CSV' }).click();
+  await expect.poll(async () => (await device.getState()).sharedFiles).toHaveLength(1);
+  const [file] = (await device.getState()).sharedFiles;
+  return Papa.parse<Record<string, string>>(file?.content ?? '', { header: true }).data;
 }

@@ -22,8 +22,9 @@ type RowContent = Omit<ListRowProps, 'onPress'>;
 
 /** A failed debit has a fee only when its refund left that much out. */
 function describeRetainedFee(transaction: Transaction, format: MoneyFormat): string | undefined {
-  const { balance, feeMinor } = transaction;
-  if (!isVoid(transaction) || !isDebit(transaction) || feeMinor === 0n) return undefined;
+  const { balance, feeMinor, isRefundPending } = transaction;
+  const isRefunded = isVoid(transaction) && isDebit(transaction) && !isRefundPending;
+  if (!isRefunded || feeMinor === 0n) return undefined;
   return `Failed, fee ${formatMoney({ kind: balance, amountMinor: feeMinor }, format)}`;
 }
 
