@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { createDevDependencies } from '../../dev/createDevDependencies';
-import { createFakeDevice } from '../../dev/fakes/device/createFakeDevice';
-import { DeviceStore } from '../../dev/fakes/device/deviceStore';
 import type { TransactionStatus } from '../../src/domain/history/transaction';
 import type { Money } from '../../src/domain/money/money';
 import { parsePaymentInput } from '../../src/domain/payment-input/parsePaymentInput';
 import type { Quote } from '../../src/domain/payments/quote';
 import { unwrapReply } from '../../src/services/api/apiClient';
+import type { DeviceServices } from '../../src/services/device/deviceServices';
 import { openWallet } from '../../src/services/wallet/openWallet';
 import { createMemoryKeyValueStore } from '../../test-support/memoryKeyValueStore';
 import type { TestWallet } from '../../test-support/testWallet';
@@ -16,10 +15,8 @@ import { ORIGINS } from './environment';
 
 /** Runs the app's services in Node on `wallet.storage`, to give a wallet a past before its launch. */
 export async function openHeadlessApp(wallet: TestWallet) {
-  const device = createFakeDevice({
-    store: new DeviceStore(),
-    secureStore: createMemoryKeyValueStore(),
-  });
+  // The whole fake device imports React Native, and the network reads only its connectivity.
+  const device = { connectivity: { getValue: () => true } } as DeviceServices;
   const keyValueStore = createMemoryKeyValueStore(wallet.storage.records);
   const services = await openWallet(
     wallet.keys,
