@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 
 import { createDevDependencies } from '../dev/createDevDependencies';
 import { buildDevOrigins, LOOPBACK_HOST } from '../dev/devOrigins';
@@ -15,6 +15,9 @@ import {
   type DeviceStorage,
   type TestWalletOptions,
 } from './testWallet';
+
+// The 1 s default is shorter than the app's debounces and polls on a loaded machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 interface RenderOptions {
   deviceState?: Partial<DeviceState>;

@@ -1,6 +1,6 @@
 type Route = `${'GET' | 'POST'} /${string}`;
 
-export interface BackendRequest {
+interface BackendRequest {
   route: string;
   query: Record<string, string>;
   body: unknown;

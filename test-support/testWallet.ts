@@ -7,7 +7,7 @@ import { generatePhrase } from '../src/services/keystore/seedMaterial';
 import type { WalletKeys } from '../src/services/keystore/walletKeys';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
-export interface Funds {
+interface Funds {
   cashCents?: bigint;
   sats?: bigint;
 }

@@ -39,7 +39,7 @@ export interface ControlForm<Fields = Record<string, Field>> {
 export function defineForm<Fields extends Record<string, Field>>(
   form: ControlForm<Fields>,
 ): ControlForm {
-  return form as ControlForm;
+  return form;
 }
 
 export const INTEGER = { pattern: '\\d+', description: 'Digits only' };

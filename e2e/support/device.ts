@@ -11,7 +11,7 @@ import {
   type TestWallet,
   type TestWalletOptions,
 } from '../../test-support/testWallet';
-import { ORIGINS } from './environment';
+import { ORIGINS, PREVIEW_URL } from './environment';
 import { emulatePhone, REGULAR_PHONE } from './phones';
 
 interface DeviceOptions {
@@ -43,15 +43,15 @@ export class Device {
   }: DeviceOptions & { storage?: DeviceStorage } = {}): Promise<void> {
     const options: LaunchOptions = { origins: ORIGINS, deviceState, usesControlPage };
     await this.page.addInitScript(
-      ({ options, entries }) => {
-        if (window !== window.top) return;
+      ({ previewUrl, options, entries }) => {
+        if (location.origin !== previewUrl) return;
         window.twofoldLaunchOptions = options;
         // This script also runs on a reload, which must not undo the app's own writes.
         if (sessionStorage.getItem('isInstalled')) return;
         sessionStorage.setItem('isInstalled', 'true');
         for (const [key, value] of entries) localStorage.setItem(key, value);
       },
-      { options, entries: listStorageEntries(storage) },
+      { previewUrl: PREVIEW_URL, options, entries: listStorageEntries(storage) },
     );
     await emulatePhone(this.page, REGULAR_PHONE);
     await this.page.goto('/');

@@ -1,7 +1,7 @@
 import type { DevOrigins } from '../../dev/devOrigins';
 
 function readVariable(name: string): string {
-  const value = process.env[name];
+  const { [name]: value } = process.env;
   if (!value) throw new Error(`${name} is not set. Start Playwright with npm run test:e2e.`);
   return value;
 }

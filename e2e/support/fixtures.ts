@@ -25,6 +25,7 @@ async function provideDevice(
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   simulator: ({}, provide) => provide(createControlClient(ORIGINS)),
   device: ({ page, simulator }, provide) => provideDevice(page, simulator, provide),
   secondDevice: async ({ browser, simulator }, provide) => {
