@@ -10,6 +10,7 @@ export interface Fault {
     | 'unreachable' // The request does not run.
     | 'refused' // The request is rejected with a definite error.
     | 'response_lost' // The request runs, and fails exactly as `unreachable` does.
+    | 'retry_rejected' // A Spark request runs, its response is lost, and the SDK's retry is rejected.
     | 'interrupted_send' // A Lightning send locks its funds and never reaches the provider.
     | 'late_history' // New history rows stay hidden.
     | 'late_claim' // Incoming sats stay unclaimed.
@@ -18,7 +19,7 @@ export interface Fault {
     | 'lookup_unavailable'; // Orchestra's explorer answers 503.
   /** A Spark address. Without it the fault applies to every caller. */
   wallet?: string;
-  /** Restricts the first four kinds to one operation. */
+  /** Restricts the first five kinds to one operation. */
   operation?: SparkOperation | OrchestraOperation;
   /** How many times the fault occurs. The default is until it is cleared. */
   count?: number;

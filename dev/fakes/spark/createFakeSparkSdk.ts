@@ -19,6 +19,7 @@ function createClient(session: Session): SparkClient {
   const sparkAddress = encodeAddress(identityKey, network) as SdkResult<'getSparkAddress'>;
   return {
     cleanup: () => Promise.resolve(),
+    experimental_syncWallet: () => Promise.resolve(),
     getIdentityPublicKey: () => Promise.resolve(identityKey),
     getSparkAddress: () => Promise.resolve(sparkAddress),
     getBalance: () => getBalance(session),

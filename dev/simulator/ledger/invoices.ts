@@ -90,6 +90,10 @@ export function issueWalletInvoice(
  * encoder is registered as payable, with a preimage that cannot match its payment hash.
  */
 export function resolveInvoice(ledger: Ledger, encodedInvoice: string): InvoiceRecord {
+  // Decoding recovers the payee's key, which takes milliseconds.
+  for (const invoice of ledger.invoicesByHash.values()) {
+    if (invoice.encodedInvoice === encodedInvoice) return invoice;
+  }
   const { tagsObject, millisatoshis, timestamp = 0 } = decode(encodedInvoice, REGTEST);
   const details = {
     encodedInvoice,

@@ -1,4 +1,9 @@
-export const GRPC_STATUS_CODES = { ALREADY_EXISTS: 6, FAILED_PRECONDITION: 9, UNAVAILABLE: 14 };
+export const GRPC_STATUS_CODES = {
+  ALREADY_EXISTS: 6,
+  PERMISSION_DENIED: 7,
+  FAILED_PRECONDITION: 9,
+  UNAVAILABLE: 14,
+};
 export type GrpcStatus = keyof typeof GRPC_STATUS_CODES;
 
 /** Why a Spark operation failed. The fake SDK turns each kind into the real SDK's error. */

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 
+import { consumeFault } from '../faults';
 import { decodeJson, encodeJson } from '../json';
 import { getWallet } from '../ledger/ledger';
 import type { Ledger } from '../ledger/ledger';
@@ -15,8 +16,14 @@ import type { SparkOperation } from './operations';
 const CONSOLIDATION_THRESHOLD = 50;
 const REFUSAL: SparkFailure = {
   kind: 'operator',
-  status: 'FAILED_PRECONDITION',
+  status: 'PERMISSION_DENIED',
   message: 'request refused by an injected fault',
+};
+/** Operators check a transfer's leaves before they notice that its id is a duplicate. */
+const RETRY_REJECTION: SparkFailure = {
+  kind: 'operator',
+  status: 'FAILED_PRECONDITION',
+  message: 'leaf is not available to transfer, status: TRANSFER_LOCKED',
 };
 
 interface SparkRequest {
@@ -35,7 +42,10 @@ function executeOperation(
   if (listUnspentOutputs(wallet).length > CONSOLIDATION_THRESHOLD)
     consolidateOutputs(ledger, wallet);
   try {
-    return encodeJson({ result: sparkOperations[operation]({ ledger, wallet }, request.params) });
+    const result = sparkOperations[operation]({ ledger, wallet }, request.params);
+    const scope = { walletKey: request.identityKey, operation };
+    const isRetryRejected = consumeFault(ledger, 'retry_rejected', scope);
+    return encodeJson(isRetryRejected ? { failure: RETRY_REJECTION } : { result });
   } catch (error) {
     if (error instanceof SparkFailureError) return encodeJson({ failure: error.failure });
     throw error;

@@ -8,7 +8,7 @@ export const swapTermsSchema = v.object({
   /** `wallet` is a conversion; `lightning` pays an invoice from Digital Cash. */
   destination: v.picklist(['wallet', 'lightning']),
   outputUnits: bigintSchema,
-  /** Orchestra charges in USDB, whichever way the swap goes. */
+  /** Valued in USDB, whichever way the swap goes. */
   feeUsdbUnits: bigintSchema,
 });
 

@@ -37,3 +37,8 @@ export function getTransferChange({ direction, status, totalUnits }: Transfer): 
   if (direction === 'outgoing') return status === 'failed' ? 0n : -totalUnits;
   return status === 'completed' ? totalUnits : 0n;
 }
+
+/** Returns a time that the network's clock is known to have reached. */
+export function getNewestTimeMs(transfers: Transfer[]): number {
+  return transfers.reduce((newestMs, { createdAtMs }) => Math.max(newestMs, createdAtMs), 0);
+}

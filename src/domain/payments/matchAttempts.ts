@@ -1,4 +1,4 @@
-import type { Transfer } from '../history/transfer';
+import { getNewestTimeMs, type Transfer } from '../history/transfer';
 import { getPlanTotalUnits, type Attempt, type TransferPlan } from './attempt';
 import type { PaymentLabel } from './paymentLabel';
 
@@ -17,7 +17,11 @@ function couldResultFrom(transfer: Transfer, plan: TransferPlan): boolean {
   const hasSameAmount =
     transfer.totalUnits >= plan.amountUnits && transfer.totalUnits <= getPlanTotalUnits(plan);
   if (recipient.kind !== 'bolt11') {
-    return hasSameAmount && transfer.receiverPublicKey === recipient.publicKey;
+    const paysAnotherInvoice =
+      transfer.paymentHash !== undefined && transfer.paymentHash !== plan.paymentHash;
+    return (
+      hasSameAmount && transfer.receiverPublicKey === recipient.publicKey && !paysAnotherInvoice
+    );
   }
   // A send that locked its funds and never reached the Lightning provider has no payment hash.
   if (transfer.paymentHash === undefined) return hasSameAmount && transfer.method === 'lightning';
@@ -26,8 +30,7 @@ function couldResultFrom(transfer: Transfer, plan: TransferPlan): boolean {
 
 /** Records which of `transfers` must never be taken for the transfer that `plan` is about to make. */
 export function buildBaseline(plan: TransferPlan, transfers: Transfer[]): Attempt['baseline'] {
-  const newestMs = transfers.reduce((newest, { createdAtMs }) => Math.max(newest, createdAtMs), 0);
-  const networkTimeMs = newestMs - NETWORK_CLOCK_SKEW_MS;
+  const networkTimeMs = getNewestTimeMs(transfers) - NETWORK_CLOCK_SKEW_MS;
   const transferIds = transfers
     .filter((transfer) => transfer.createdAtMs >= networkTimeMs && couldResultFrom(transfer, plan))
     .map(({ id }) => id);

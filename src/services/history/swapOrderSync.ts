@@ -1,10 +1,11 @@
 import { isSwapOrderFinal } from '../../domain/history/swapOrder';
-import type { Transfer } from '../../domain/history/transfer';
+import { getNewestTimeMs, type Transfer } from '../../domain/history/transfer';
 import type { Attempt, SwapQuote } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { SwapOrders } from '../spark/orchestra/swapOrders';
 import type { HistoryRecords } from './historyRecords';
 import { RequestThrottle } from './requestThrottle';
+import { StallDetector } from './stallDetector';
 
 /** Orchestra allows one status request for an order in this time. */
 const STATUS_INTERVAL_MS = 3_000;
@@ -20,6 +21,7 @@ const DETECTION_TIMEOUT_MS = 5 * 60_000;
 export class SwapOrderSync {
   private readonly statusThrottle = new RequestThrottle(STATUS_INTERVAL_MS);
   private readonly lookupThrottle = new RequestThrottle(LOOKUP_INTERVAL_MS);
+  private readonly stallDetector = new StallDetector();
 
   constructor(
     private readonly records: HistoryRecords,
@@ -28,12 +30,16 @@ export class SwapOrderSync {
 
   /** Follows the swaps in the journal. */
   async syncOwnOrders(): Promise<void> {
-    const tracedAttempts = new Set(matchAttempts(this.records.sources).values());
+    const tracedIds = new Map(
+      [...matchAttempts(this.records.sources)].map(([transferId, { id }]) => [id, transferId]),
+    );
     const requests = this.records.attempts
       .listRows()
-      .filter((attempt) => attempt.state !== 'expired' || tracedAttempts.has(attempt))
+      .filter(({ id, state }) => state !== 'expired' || tracedIds.has(id))
       .filter((attempt) => this.isStatusDue(attempt))
-      .flatMap(({ id, swap }) => (swap ? [this.syncOwnOrder(id, swap)] : []));
+      .flatMap(({ id, swap, transferId = tracedIds.get(id) }) =>
+        swap ? [this.syncOwnOrder(id, swap, transferId)] : [],
+      );
     await Promise.allSettled(requests);
   }
 
@@ -43,7 +49,8 @@ export class SwapOrderSync {
       .filter(({ id }) => !this.isLookupFinal(id) && this.lookupThrottle.isDue(id))
       .sort((first, second) => second.createdAtMs - first.createdAtMs)
       .slice(0, LOOKUP_BATCH_SIZE);
-    await Promise.allSettled(deposits.map((deposit) => this.lookUpDeposit(deposit)));
+    const networkTimeMs = getNewestTimeMs(this.records.transfers.listRows());
+    await Promise.allSettled(deposits.map((deposit) => this.lookUpDeposit(deposit, networkTimeMs)));
   }
 
   private isStatusDue({ id, transferId, createdAtMs }: Attempt): boolean {
@@ -71,20 +78,28 @@ export class SwapOrderSync {
       .filter(({ id }) => !attemptsByTransferId.has(id) && !plainSendIds.has(id));
   }
 
-  private async syncOwnOrder(attemptId: string, quote: SwapQuote): Promise<void> {
+  /** `transferId` comes from the wallet network. An id in another form would fail every sync. */
+  private async syncOwnOrder(
+    attemptId: string,
+    quote: SwapQuote,
+    transferId: string | undefined,
+  ): Promise<void> {
     this.statusThrottle.recordRequest(attemptId);
     const order = await this.swapOrders.fetchOrderOfQuote(quote);
     if (!order) return;
-    const transferId = order.depositTransferId;
-    await this.records.attempts.updateRow(attemptId, { state: 'accepted', transferId });
-    await this.records.swapLookups.putRows([{ id: transferId, order }]);
+    const { attempts, swapLookups } = this.records;
+    await attempts.updateRow(attemptId, { state: 'accepted', ...(transferId && { transferId }) });
+    if (transferId) await swapLookups.putRows([{ id: transferId, order }]);
   }
 
-  private async lookUpDeposit({ id, createdAtMs }: Transfer): Promise<void> {
+  private async lookUpDeposit({ id, createdAtMs }: Transfer, networkTimeMs: number): Promise<void> {
     this.lookupThrottle.recordRequest(id);
+    const requestedAtMs = performance.now();
     const order = await this.swapOrders.fetchOrderOfDeposit(id);
-    if (order || Date.now() - createdAtMs > DETECTION_TIMEOUT_MS) {
-      await this.records.swapLookups.putRows([{ id, order }]);
-    }
+    const isConclusive =
+      order !== null ||
+      networkTimeMs - createdAtMs > DETECTION_TIMEOUT_MS ||
+      this.stallDetector.hasTimedOut(id, createdAtMs, requestedAtMs);
+    if (isConclusive) await this.records.swapLookups.putRows([{ id, order }]);
   }
 }

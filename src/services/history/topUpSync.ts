@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import type { TopUp } from '../../domain/history/topUp';
+import { isAwaitingDelivery, type TopUp } from '../../domain/history/topUp';
 import type { TransactionStatus } from '../../domain/history/transaction';
-import { parseDecimal } from '../../domain/money/decimal';
-import { UNIT_DECIMALS } from '../../domain/money/units';
+import { formatDepositSource } from '../../domain/top-up/chainDeposit';
 import { unwrapReply, type ApiClient } from '../api/apiClient';
 import type { components } from '../api/schema';
+import { decodeDollars } from '../top-ups/dollarAmounts';
 import type { HistoryRecords } from './historyRecords';
 import { RequestThrottle } from './requestThrottle';
 
@@ -35,13 +35,10 @@ function convertTopUp(response: TopUpResponse): TopUp {
     id: response.id,
     kind: response.kind,
     status: TRANSACTION_STATUSES[response.status],
-    expectedCents: parseDecimal(
-      isCard ? response.fiatAmount : response.expectedCredit,
-      UNIT_DECIMALS.usd,
-    ),
-    feeCents: parseDecimal(isCard ? response.feeFiat : response.feeAmount, UNIT_DECIMALS.usd),
+    expectedCents: decodeDollars(isCard ? response.fiatAmount : response.expectedCredit),
+    feeCents: decodeDollars(isCard ? response.feeFiat : response.feeAmount),
     createdAtMs: Date.parse(response.createdAt),
-    source: isCard ? undefined : `${response.token} on ${response.chainName}`,
+    source: isCard ? undefined : formatDepositSource(response),
     transferId: response.sparkTransactionId ?? undefined,
   };
 }
@@ -58,7 +55,10 @@ export class TopUpSync {
   ) {}
 
   async syncTopUpsIfDue(): Promise<void> {
-    const isAnyPending = this.records.topUps.listRows().some(({ status }) => status === 'pending');
+    const nowMs = Date.now();
+    const isAnyPending = this.records.topUps
+      .listRows()
+      .some((topUp) => isAwaitingDelivery(topUp, nowMs));
     const throttle = isAnyPending ? this.pendingThrottle : this.idleThrottle;
     if (throttle.isDue(THROTTLE_KEY)) await this.syncTopUps();
   }

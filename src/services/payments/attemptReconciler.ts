@@ -3,17 +3,15 @@ import type { Attempt } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { HistoryRecords } from '../history/historyRecords';
 import { RequestThrottle } from '../history/requestThrottle';
+import { StallDetector } from '../history/stallDetector';
 import type { SparkConnection } from '../spark/sparkConnection';
 import type { AttemptSender } from './attemptSender';
 
-const ATTEMPT_DEADLINE_MS = 5 * 60_000;
-/** History lags and the user can set the clock, so the absence of a trace must also last this long. */
-const MIN_UNTRACED_DURATION_MS = 60_000;
 const RESUME_INTERVAL_MS = 10_000;
 
 /** Brings the journal in line with the network. History never waits for it, being a pure function. */
 export class AttemptReconciler {
-  private readonly untracedSinceMsById = new Map<string, number>();
+  private readonly stallDetector = new StallDetector();
   private readonly resumeThrottle = new RequestThrottle(RESUME_INTERVAL_MS);
 
   constructor(
@@ -64,12 +62,10 @@ export class AttemptReconciler {
     const tracedAttempts = new Set(matchAttempts(sources).values());
     for (const attempt of attempts.listRows()) {
       const { id, state, createdAtMs } = attempt;
-      if (state !== 'unconfirmed' || tracedAttempts.has(attempt) || this.sender.inFlightIds.has(id))
-        continue;
-      const untracedSinceMs = this.untracedSinceMsById.get(id) ?? performance.now();
-      this.untracedSinceMsById.set(id, untracedSinceMs);
-      const isPastDeadline = Math.abs(Date.now() - createdAtMs) >= ATTEMPT_DEADLINE_MS;
-      if (isPastDeadline && syncStartedAtMs - untracedSinceMs >= MIN_UNTRACED_DURATION_MS) {
+      if (state !== 'unconfirmed') continue;
+      if (tracedAttempts.has(attempt) || this.sender.inFlightIds.has(id)) {
+        this.stallDetector.recordProgress(id);
+      } else if (this.stallDetector.hasTimedOut(id, createdAtMs, syncStartedAtMs)) {
         await attempts.updateRow(id, { state: 'expired' });
       }
     }

@@ -26,15 +26,22 @@ export class AttemptSender {
 
   constructor(private readonly options: AttemptSenderOptions) {}
 
-  /** Makes the first submission. A certain refusal removes the attempt, so nothing is recorded. */
-  sendAttempt(client: SparkClient, attempt: Attempt): Promise<SendOutcome> {
+  /**
+   * Makes the first submission. A certain refusal removes the attempt, so nothing is recorded. After
+   * the timeout the user has been shown a pending transaction, which expires instead of vanishing.
+   */
+  async sendAttempt(client: SparkClient, attempt: Attempt): Promise<SendOutcome> {
     const { records, balanceSync } = this.options;
-    return this.runSend(client, attempt, async (outcome) => {
+    let hasReturned = false;
+    const firstOutcome = await this.runSend(client, attempt, async (outcome) => {
       const isLightningSend = outcome.status === 'accepted' && attempt.recipient.kind === 'bolt11';
       balanceSync.recordSend(isLightningSend ? getPlanTotalUnits(attempt) : 0n);
-      if (outcome.status === 'refused') await records.attempts.removeRow(attempt.id);
-      else await this.recordAcceptance(attempt, outcome);
+      if (outcome.status !== 'refused') await this.recordAcceptance(attempt, outcome);
+      else if (hasReturned) await records.attempts.updateRow(attempt.id, { state: 'expired' });
+      else await records.attempts.removeRow(attempt.id);
     });
+    hasReturned = true;
+    return firstOutcome;
   }
 
   /**

@@ -1,6 +1,7 @@
 import type { Bech32mTokenIdentifier } from '@buildonspark/spark-sdk';
 import { Mutex } from 'async-mutex';
 
+import { isTransferFinal, type Transfer } from '../../domain/history/transfer';
 import type { BalanceKind, Balances } from '../../domain/money/money';
 import { roundUnitsDown } from '../../domain/money/networkUnits';
 import type { SparkConnection } from './sparkConnection';
@@ -25,12 +26,13 @@ export function roundBalances({ cash, bitcoin }: ExactBalances): Balances {
 
 /**
  * Reads balances that do not flicker. The SDK's `available` sats dip during its background leaf
- * swaps. Its `owned` sats do not, but they include Lightning sends, and without an event stream
- * they do so for good. The balance is therefore `owned` less the sats that are known to be spent.
+ * swaps. Its `owned` sats do not, but they include Lightning sends, even some that have settled.
+ * The balance is therefore `owned` less the sats that are known to be spent.
  */
 export class BalanceReader {
   private readonly mutex = new Mutex();
   private spentSats = 0n;
+  private settledSendCount = 0;
   private unexplainedSinceMs: number | undefined;
 
   constructor(
@@ -42,9 +44,23 @@ export class BalanceReader {
     this.spentSats += totalSats;
   }
 
-  /** `lockedSats` is the total of the unsettled sends in the wallet's history. */
-  fetchBalances(lockedSats: bigint): Promise<ExactBalances> {
-    return this.mutex.runExclusive(() => this.readBalances(lockedSats));
+  /** `satsSends` are the outgoing Bitcoin transfers in the wallet's history. */
+  fetchBalances(satsSends: Transfer[]): Promise<ExactBalances> {
+    const unsettledSends = satsSends.filter((send) => !isTransferFinal(send));
+    return this.mutex.runExclusive(async () => {
+      await this.refreshLeafCache(satsSends.length - unsettledSends.length);
+      return this.readBalances(unsettledSends.reduce((sum, send) => sum + send.totalUnits, 0n));
+    });
+  }
+
+  /**
+   * Without an event stream the SDK never learns that a send has settled, and so would refuse to
+   * spend the leaves that a failed one has returned.
+   */
+  private async refreshLeafCache(settledSendCount: number): Promise<void> {
+    if (settledSendCount === this.settledSendCount) return;
+    await this.connection.request((client) => client.experimental_syncWallet());
+    this.settledSendCount = settledSendCount;
   }
 
   private async readBalances(lockedSats: bigint): Promise<ExactBalances> {

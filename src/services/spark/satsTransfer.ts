@@ -25,7 +25,7 @@ const HANDED_OVER_STATUSES: SdkTransfer['status'][] = [
   'TRANSFER_STATUS_COMPLETED',
 ];
 
-/** With any other status of the request, the transfer's own status decides. */
+/** The transfer's own status decides in any other case, and alone proves that funds are back. */
 const SEND_REQUEST_STATUSES: Partial<Record<`${SendRequest['status']}`, Transfer['status']>> = {
   LIGHTNING_PAYMENT_SUCCEEDED: 'completed',
   PREIMAGE_PROVIDED: 'completed',
@@ -34,7 +34,7 @@ const SEND_REQUEST_STATUSES: Partial<Record<`${SendRequest['status']}`, Transfer
   USER_TRANSFER_VALIDATION_FAILED: 'refunding',
   PENDING_USER_SWAP_RETURN: 'refunding',
   USER_SWAP_RETURN_FAILED: 'refunding',
-  USER_SWAP_RETURNED: 'failed',
+  USER_SWAP_RETURNED: 'refunding',
 };
 
 function getSendRequest({ userRequest }: SdkTransfer): SendRequest | undefined {

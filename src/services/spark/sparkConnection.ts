@@ -8,6 +8,8 @@ import type { LoadSparkSdk, SparkClient } from './sparkSdk';
 
 const SEED_LENGTH = 64;
 const REQUEST_TIMEOUT_MS = 30_000;
+/** The SDK's requests have no deadline. Connecting also renews leaves, which can be slow. */
+const CONNECT_TIMEOUT_MS = 90_000;
 const SDK_NETWORKS = { mainnet: 'MAINNET', regtest: 'REGTEST' } as const;
 
 /** The SDK's wallet. It connects on the first request, and again after a failed connection. */
@@ -39,14 +41,16 @@ export class SparkConnection {
 
   private getClient(): Promise<SparkClient> {
     if (this.isClosed) throw new Error('SparkConnection is closed');
-    this.client ??= this.connect().catch((error: unknown) => {
-      this.client = undefined;
-      throw error;
-    });
+    this.client ??= runWithTimeout(CONNECT_TIMEOUT_MS, ({ signal }) => this.connect(signal)).catch(
+      (error: unknown) => {
+        this.client = undefined;
+        throw error;
+      },
+    );
     return this.client;
   }
 
-  private async connect(): Promise<SparkClient> {
+  private async connect(signal: AbortSignal): Promise<SparkClient> {
     const { seed, identityPublicKey } = this.keys;
     // Given an empty seed, the SDK silently creates a new wallet.
     if (seed.length !== SEED_LENGTH)
@@ -63,6 +67,7 @@ export class SparkConnection {
       }
       // A wallet's history is public by default.
       await wallet.setPrivacyEnabled(true);
+      if (signal.aborted) throw new Error(`Connected after timeoutMs=${CONNECT_TIMEOUT_MS}`);
       return wallet;
     } catch (error) {
       await wallet.cleanup();

@@ -8,10 +8,10 @@ const PRE_SUBMISSION_ERRORS: [messagePrefix: string, code: WalletErrorCode][] = 
 ];
 
 /**
- * INVALID_ARGUMENT, PERMISSION_DENIED and FAILED_PRECONDITION. ALREADY_EXISTS is left out, because
- * it can be the answer to the SDK's own retry of a request that succeeded.
+ * The SDK repeats a request whose response is lost. Operators can then reject the repeat of a
+ * transfer that succeeded, with FAILED_PRECONDITION for one, so no other status proves a refusal.
  */
-const GRPC_REFUSAL_CODES: unknown[] = [3, 7, 9];
+const GRPC_PERMISSION_DENIED = 7;
 
 interface WrappedError extends Error {
   code?: unknown;
@@ -21,7 +21,7 @@ interface WrappedError extends Error {
 function isOperatorRefusal(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code, originalError, cause }: WrappedError = error;
-  return GRPC_REFUSAL_CODES.includes(code) || isOperatorRefusal(originalError ?? cause);
+  return code === GRPC_PERMISSION_DENIED || isOperatorRefusal(originalError ?? cause);
 }
 
 /** Returns why a request certainly had no effect, or `undefined` if its outcome is unknown. */

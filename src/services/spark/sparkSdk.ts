@@ -6,6 +6,7 @@ export type SparkClient = Pick<
   | 'cleanup'
   | 'createLightningInvoice'
   | 'createTokensInvoice'
+  | 'experimental_syncWallet'
   | 'fulfillSparkInvoice'
   | 'getBalance'
   | 'getIdentityPublicKey'

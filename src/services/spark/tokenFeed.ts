@@ -1,11 +1,11 @@
 import { bech32m, hex } from '@scure/base';
 
 import type { Transfer } from '../../domain/history/transfer';
-import { WalletError } from '../../domain/walletError';
+import { StallDetector } from '../history/stallDetector';
 import type { SparkConnection } from './sparkConnection';
 import {
   convertTokenTransaction,
-  readTokenTransaction,
+  readTokenTransactions,
   type TokenTransaction,
 } from './tokenTransaction';
 import type { KnownTransfers, TransferFeed, TransferPage } from './transferFeed';
@@ -19,8 +19,21 @@ interface TokenFeedOptions {
   usdbTokenIdentifier: string;
 }
 
+/** An input names no owner, so it is read from the parent. Returns `undefined` if there is none. */
+function isSentBy(
+  publicKey: string,
+  { firstInput, status }: TokenTransaction,
+  transactionsByHash: ReadonlyMap<string, TokenTransaction>,
+): boolean | undefined {
+  if (!firstInput) return status === 'completed' ? false : undefined;
+  const spentOutput = transactionsByHash.get(firstInput.hash)?.outputs[firstInput.outputIndex];
+  return spentOutput && spentOutput.ownerPublicKey === publicKey;
+}
+
 /** The history of Digital Cash, from raw token transactions. */
 export class TokenFeed implements TransferFeed {
+  private readonly stallDetector = new StallDetector();
+
   constructor(
     private readonly connection: SparkConnection,
     private readonly options: TokenFeedOptions,
@@ -41,7 +54,7 @@ export class TokenFeed implements TransferFeed {
         cursor,
       }),
     );
-    const transactions = tokenTransactionsWithStatus.map(readTokenTransaction).reverse();
+    const transactions = readTokenTransactions(tokenTransactionsWithStatus).reverse();
     return {
       transfers: await this.convertTransactions(transactions, known),
       olderCursor: pageResponse?.hasPreviousPage ? pageResponse.previousCursor : undefined,
@@ -58,12 +71,12 @@ export class TokenFeed implements TransferFeed {
       const response = await this.connection.request((client) =>
         client.queryTokenTransactionsByTxHashes(hashes.slice(index, index + MAX_HASHES_PER_QUERY)),
       );
-      transactions.push(...response.tokenTransactionsWithStatus.map(readTokenTransaction));
+      transactions.push(...readTokenTransactions(response.tokenTransactionsWithStatus));
     }
     return transactions;
   }
 
-  /** An input names no owner, so the sender of a new transaction is read from its parent. */
+  /** Leaves out a transaction whose sender is unknown, so that one row cannot block every sync. */
   private async convertTransactions(
     transactions: TokenTransaction[],
     known: KnownTransfers,
@@ -77,23 +90,26 @@ export class TokenFeed implements TransferFeed {
       byHash.set(parent.hash, parent);
     }
 
-    function isSentByWallet({ hash, firstInput }: TokenTransaction): boolean {
-      if (!firstInput) return false;
-      const spentOutput = byHash.get(firstInput.hash)?.outputs[firstInput.outputIndex];
-      if (!spentOutput)
-        throw new WalletError('network_unreachable', `The parent of hash=${hash} is not listed`);
-      return spentOutput.ownerPublicKey === identityPublicKey;
-    }
-
     const tokenIdentifier = hex.encode(bech32m.decodeToBytes(usdbTokenIdentifier).bytes);
-    return transactions.map((transaction) => {
+    return transactions.flatMap((transaction) => {
       const knownTransfer = known.get(transaction.hash);
-      if (knownTransfer) return { ...knownTransfer, status: transaction.status };
-      return convertTokenTransaction(
-        transaction,
-        { identityPublicKey, tokenIdentifier },
-        isSentByWallet(transaction),
-      );
+      const status = this.resolveStatus(transaction, knownTransfer);
+      if (knownTransfer) return { ...knownTransfer, status };
+      const isSender = isSentBy(identityPublicKey, transaction, byHash);
+      if (isSender === undefined) return [];
+      const account = { identityPublicKey, tokenIdentifier };
+      return { ...convertTokenTransaction(transaction, account, isSender), status };
     });
+  }
+
+  private resolveStatus(
+    { hash, status, createdAtMs }: TokenTransaction,
+    known: Transfer | undefined,
+  ): Transfer['status'] {
+    if (status !== 'uncommitted') return status;
+    const hasExpired =
+      known?.status === 'failed' ||
+      this.stallDetector.hasTimedOut(hash, createdAtMs, performance.now());
+    return hasExpired ? 'failed' : 'pending';
   }
 }

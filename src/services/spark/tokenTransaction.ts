@@ -7,11 +7,13 @@ import type { SparkResult } from './sparkSdk';
 type SdkTokenTransaction =
   SparkResult<'queryTokenTransactionsByTxHashes'>['tokenTransactionsWithStatus'][number];
 
-/** `TokenTransactionStatus`: FINALIZED, STARTED_CANCELLED and SIGNED_CANCELLED. */
-const FINAL_STATUSES: Record<number, Transfer['status']> = {
-  2: 'completed',
-  3: 'failed',
-  4: 'failed',
+/** By `TokenTransactionStatus`. REVEALED and unknown statuses are pending. */
+const STATUSES: Record<number, TokenTransaction['status']> = {
+  0: 'uncommitted', // STARTED
+  1: 'uncommitted', // SIGNED
+  2: 'completed', // FINALIZED
+  3: 'failed', // STARTED_CANCELLED
+  4: 'failed', // SIGNED_CANCELLED
 };
 
 /** Keys and identifiers are in hex. */
@@ -23,17 +25,17 @@ interface TokenOutput {
 
 export interface TokenTransaction {
   hash: string;
-  status: Transfer['status'];
+  /** Operators go on listing an `uncommitted` transaction as such after it has expired. */
+  status: Transfer['status'] | 'uncommitted';
   createdAtMs: number;
-  /** The first output that it spends. Unset for a mint. */
+  /** The first output that it spends. Unset for a mint, and once another has taken its inputs. */
   firstInput: { hash: string; outputIndex: number } | undefined;
   outputs: TokenOutput[];
   sparkInvoice: string | undefined;
 }
 
-export function readTokenTransaction(row: SdkTokenTransaction): TokenTransaction {
-  const hash = hex.encode(row.tokenTransactionHash);
-  if (!row.tokenTransaction) throw new Error(`Token transaction hash=${hash} has no body`);
+function readTokenTransaction(row: SdkTokenTransaction): TokenTransaction | undefined {
+  if (!row.tokenTransaction) return undefined;
   const { tokenInputs, tokenOutputs, clientCreatedTimestamp, invoiceAttachments } =
     row.tokenTransaction;
   const input =
@@ -41,8 +43,8 @@ export function readTokenTransaction(row: SdkTokenTransaction): TokenTransaction
       ? tokenInputs.transferInput.outputsToSpend[0]
       : undefined;
   return {
-    hash,
-    status: FINAL_STATUSES[row.status] ?? 'pending',
+    hash: hex.encode(row.tokenTransactionHash),
+    status: STATUSES[row.status] ?? 'pending',
     createdAtMs: clientCreatedTimestamp?.getTime() ?? 0,
     firstInput: input && {
       hash: hex.encode(input.prevTokenTransactionHash),
@@ -57,6 +59,10 @@ export function readTokenTransaction(row: SdkTokenTransaction): TokenTransaction
   };
 }
 
+export function readTokenTransactions(rows: SdkTokenTransaction[]): TokenTransaction[] {
+  return rows.flatMap((row) => readTokenTransaction(row) ?? []);
+}
+
 export interface TokenAccount {
   identityPublicKey: string;
   /** USDB's raw identifier, in hex. */
@@ -68,20 +74,19 @@ export function convertTokenTransaction(
   transaction: TokenTransaction,
   account: TokenAccount,
   isSender: boolean,
-): Transfer {
-  const { hash, status, createdAtMs, sparkInvoice } = transaction;
+): Omit<Transfer, 'status'> {
+  const { hash, createdAtMs, sparkInvoice } = transaction;
   const countedOutputs = transaction.outputs.filter(({ tokenIdentifier, ownerPublicKey }) => {
     const isOurs = ownerPublicKey === account.identityPublicKey;
     return tokenIdentifier === account.tokenIdentifier && (isSender ? !isOurs : isOurs);
   });
-  const transfer: Transfer = {
+  const transfer: Omit<Transfer, 'status'> = {
     id: hash,
     balance: 'cash',
     method: 'spark',
     createdAtMs,
     updatedAtMs: createdAtMs,
     direction: 'internal',
-    status,
     totalUnits: countedOutputs.reduce((sum, { amountUnits }) => sum + amountUnits, 0n),
     feeUnits: 0n,
   };

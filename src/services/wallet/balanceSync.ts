@@ -1,4 +1,3 @@
-import { isTransferFinal } from '../../domain/history/transfer';
 import type { BalanceKind } from '../../domain/money/money';
 import { WalletError } from '../../domain/walletError';
 import type { HistoryRecords } from '../history/historyRecords';
@@ -17,16 +16,10 @@ export class BalanceSync {
 
   async refreshBalances(): Promise<ExactBalances> {
     await this.records.load();
-    const lockedSats = this.records.transfers
+    const satsSends = this.records.transfers
       .listRows()
-      .filter(
-        (transfer) =>
-          !isTransferFinal(transfer) &&
-          transfer.direction === 'outgoing' &&
-          transfer.balance === 'bitcoin',
-      )
-      .reduce((sum, { totalUnits }) => sum + totalUnits, 0n);
-    const balances = await this.reader.fetchBalances(lockedSats);
+      .filter(({ direction, balance }) => direction === 'outgoing' && balance === 'bitcoin');
+    const balances = await this.reader.fetchBalances(satsSends);
     this.latestBalances = balances;
     this.state.publishBalances(roundBalances(balances));
     return balances;

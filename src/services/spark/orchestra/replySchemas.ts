@@ -2,14 +2,30 @@ import * as v from 'valibot';
 
 const amountSchema = v.pipe(v.string(), v.digits(), v.toBigint());
 
+const assetSchema = v.pipe(v.string(), v.toUpperCase());
+/** The SDK gives every id and hash in lower case. */
+const hashSchema = v.pipe(v.string(), v.toLowerCase());
+
+/** Orchestra's clients know three forms: `['BTC', 'USDB']`, `['BTC->USDB']` and `'spark:BTC->spark:USDB'`. */
+const routeSchema = v.pipe(
+  v.nullish(v.union([v.string(), v.array(v.string())]), []),
+  v.transform(
+    (route): string[] =>
+      String(route)
+        .replace(/\w+:/g, '')
+        .toUpperCase()
+        .match(/[\w.]+/g) ?? [],
+  ),
+);
+
 export const errorReplySchema = v.object({ error: v.object({ code: v.string() }) });
 
 export const estimateReplySchema = v.object({
   estimatedOut: v.pipe(amountSchema, v.minValue(1n)),
   totalFeeAmount: amountSchema,
-  feeAsset: v.literal('USDB'),
+  feeAsset: v.pipe(assetSchema, v.picklist(['USDB', 'USDC', 'BTC'])),
   /** The assets that the swap passes through, from source to destination. */
-  route: v.optional(v.array(v.string()), []),
+  route: routeSchema,
 });
 
 export const quoteReplySchema = v.object({
@@ -24,12 +40,17 @@ export const quoteReplySchema = v.object({
 const orderSchema = v.object({
   status: v.string(),
   destinationChain: v.nullish(v.string()),
-  amountOut: v.nullish(amountSchema),
+  sourceAsset: v.nullish(assetSchema),
+  amountIn: v.nullish(amountSchema, '0'),
+  amountOut: v.nullish(amountSchema, '0'),
+  feeAsset: v.nullish(assetSchema, 'USDB'),
+  feeAmount: v.nullish(amountSchema, '0'),
   totalFeeAmount: v.nullish(amountSchema),
-  sourceTxHash: v.nullish(v.string()),
-  sparkTxHash: v.nullish(v.string()),
-  refundTxHash: v.nullish(v.string()),
-  lightningPaymentHash: v.nullish(v.string()),
+  sourceTxHash: v.nullish(hashSchema),
+  sparkTxHash: v.nullish(hashSchema),
+  destinationTxHash: v.nullish(hashSchema),
+  refundTxHash: v.nullish(hashSchema),
+  lightningPaymentHash: v.nullish(hashSchema),
 });
 
 export const statusReplySchema = v.object({ order: orderSchema });

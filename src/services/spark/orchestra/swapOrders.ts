@@ -4,6 +4,7 @@ import type { SwapOrder } from '../../../domain/history/swapOrder';
 import type { SwapQuote } from '../../../domain/payments/attempt';
 import { OrchestraRefusal, type OrchestraClient } from './orchestraClient';
 import { lookupReplySchema, statusReplySchema, type OrderReply } from './replySchemas';
+import { convertFeeToUsdb } from './swapFee';
 
 /** Any other status, an unknown one included, can still end either way. */
 const ORDER_STATUSES: Partial<Record<string, SwapOrder['status']>> = {
@@ -21,20 +22,32 @@ const DESTINATIONS: Partial<Record<string, SwapOrder['destination']>> = {
   lightning: 'lightning',
 };
 
+/** A completed order can have a refund too, of the input that it did not need. */
+function getOrderStatus({ status, refundTxHash }: OrderReply): SwapOrder['status'] {
+  if (refundTxHash && status !== 'completed') return 'refunded';
+  return ORDER_STATUSES[status] ?? 'pending';
+}
+
 function convertOrder(
   order: OrderReply,
   depositTransferId: string,
   destination: SwapOrder['destination'],
 ): SwapOrder {
+  const { amountIn: inputUnits, amountOut: outputUnits, feeAsset } = order;
+  const from = order.sourceAsset === 'BTC' ? 'bitcoin' : 'cash';
+  const fee = { feeAsset, totalFeeAmount: order.totalFeeAmount ?? order.feeAmount };
+  const status = getOrderStatus(order);
+  const returnTransferId =
+    destination === 'wallet' && status === 'completed'
+      ? (order.sparkTxHash ?? order.destinationTxHash)
+      : order.refundTxHash;
   return {
     destination,
-    outputUnits: order.amountOut ?? 0n,
-    feeUsdbUnits: order.totalFeeAmount ?? 0n,
-    status: order.refundTxHash ? 'refunded' : (ORDER_STATUSES[order.status] ?? 'pending'),
+    outputUnits,
+    feeUsdbUnits: convertFeeToUsdb(fee, { from, inputUnits, outputUnits }),
+    status,
     depositTransferId,
-    returnTransferId:
-      order.refundTxHash ??
-      (destination === 'wallet' ? (order.sparkTxHash ?? undefined) : undefined),
+    returnTransferId: returnTransferId || undefined,
     paymentHash: order.lightningPaymentHash ?? undefined,
   };
 }
@@ -74,8 +87,8 @@ export class SwapOrders {
       return order.sourceTxHash ? convertOrder(order, order.sourceTxHash, destination) : null;
     } catch (error) {
       if (hasStatus(error, 404)) return null;
-      // Read tokens expire, and the explorer needs none.
-      if (hasStatus(error, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
+      // Read tokens expire and keys are revoked, and the explorer needs neither.
+      if (hasStatus(error, 401, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
       throw error;
     }
   }

@@ -13,6 +13,7 @@ import {
   quoteReplySchema,
   type QuoteReply,
 } from './replySchemas';
+import { convertFeeToUsdb } from './swapFee';
 
 const ASSETS: Record<BalanceKind, string> = { cash: 'USDB', bitcoin: 'BTC' };
 const LIMIT_ERROR_CODES: WalletErrorCode[] = ['swap_below_minimum', 'swap_above_maximum'];
@@ -97,7 +98,11 @@ export class SwapQuotes {
       swap: {
         destination: request.invoice ? 'lightning' : 'wallet',
         outputUnits: reply.estimatedOut,
-        feeUsdbUnits: reply.totalFeeAmount,
+        feeUsdbUnits: convertFeeToUsdb(reply, {
+          from: request.from,
+          inputUnits: amountUnits,
+          outputUnits: reply.estimatedOut,
+        }),
         quoteId: reply.quoteId,
         readToken: reply.readToken ?? undefined,
       },
@@ -108,13 +113,21 @@ export class SwapQuotes {
   /** Returns what `usdbUnits` are worth at Orchestra's own rate, before its fee. */
   async estimateSats(usdbUnits: bigint): Promise<bigint> {
     const request = { from: 'cash', amountUnits: usdbUnits } as const;
-    const { estimatedOut, totalFeeAmount } = await this.client
+    const reply = await this.client
       .request(
         { path: 'estimate', query: buildParameters(request), isPublic: true },
         estimateReplySchema,
       )
       .catch((error: unknown) => this.rethrowWithLimit(error, request));
-    return divideRoundingToNearest(estimatedOut * usdbUnits, usdbUnits - totalFeeAmount);
+    const outputUnits = reply.estimatedOut;
+    const feeUnits = convertFeeToUsdb(reply, { from: 'cash', inputUnits: usdbUnits, outputUnits });
+    if (feeUnits >= usdbUnits) {
+      throw new WalletError(
+        'swap_below_minimum',
+        `feeUnits=${feeUnits} takes all of usdbUnits=${usdbUnits}`,
+      );
+    }
+    return divideRoundingToNearest(outputUnits * usdbUnits, usdbUnits - feeUnits);
   }
 
   /** Orchestra's refusal of an amount does not state the limit, so that takes another request. */
