@@ -20,6 +20,14 @@ import { unwrapResult } from './unwrapResult';
 
 export const WALLET_KEYS = deriveWalletKeys(new Uint8Array(64).fill(7), 'regtest');
 
+export const WALLET_CONFIG: AppConfig = {
+  network: 'regtest',
+  apiUrl: PUBLIC_API_URL,
+  usdbTokenIdentifier: USDB_TOKEN_IDENTIFIER,
+  orchestra: { baseUrl: ORCHESTRA_URL, apiKey: ORCHESTRA_API_KEY },
+  version: '1.0.0',
+};
+
 export const buildSats = (amountMinor: bigint): Money => ({ kind: 'bitcoin', amountMinor });
 export const buildCents = (amountMinor: bigint): Money => ({ kind: 'cash', amountMinor });
 
@@ -52,14 +60,7 @@ export async function openWalletHarness(options: HarnessOptions = {}) {
   const serviceFetch = jest.fn(simulator.fetch);
 
   const services = await openWallet(WALLET_KEYS, {
-    config: {
-      network: 'regtest',
-      apiUrl: PUBLIC_API_URL,
-      usdbTokenIdentifier: USDB_TOKEN_IDENTIFIER,
-      orchestra: { baseUrl: ORCHESTRA_URL, apiKey: ORCHESTRA_API_KEY },
-      version: '1.0.0',
-      ...options.config,
-    },
+    config: { ...WALLET_CONFIG, ...options.config },
     fetch: (input, init) =>
       (input instanceof Request ? input.url : String(input)).startsWith(PUBLIC_API_URL)
         ? backend.fetch(input, init)
