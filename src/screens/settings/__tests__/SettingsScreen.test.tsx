@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderUnlockedApp } from '../../../../test-support/renderApp';
+
+async function openSetting(label: RegExp) {
+  const app = await renderUnlockedApp();
+  await screen.findByText('No payments yet');
+  fireEvent.press(screen.getByLabelText('Settings'));
+  fireEvent.press(await screen.findByLabelText(label));
+  return app;
+}
+
+test('keeps the lock timeout and says so when it cannot be saved', async () => {
+  const { dependencies } = await openSetting(/^Lock after/);
+  const error = new Error('disk full');
+  jest.spyOn(dependencies.keyValueStore, 'setItem').mockRejectedValue(error);
+  jest.spyOn(dependencies.device.secureStorage, 'setItem').mockRejectedValue(error);
+
+  fireEvent.press(screen.getByLabelText('1 hour'));
+
+  expect(await screen.findByText(/Couldn't change when Twofold locks/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Lock after, 5 minutes')).toBeOnTheScreen();
+});
+
+test('Delete wallet has no warning for an empty wallet that is backed up', async () => {
+  await openSetting(/^Delete wallet/);
+
+  await screen.findByLabelText('Type DELETE to confirm');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('Delete wallet does not trust a stored balance of zero while offline', async () => {
+  const { device } = await openSetting(/^Delete wallet/);
+
+  await device.updateState({ isAirplaneModeOn: true });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/may still hold money/);
+});
