@@ -39,9 +39,9 @@ export function useCardQuote(order: CardOrder, isEnabled: boolean): UseQueryResu
   });
 }
 
-export function useCreateCheckout(): TopUpCreation<CardOrder, CardCheckout> {
+export function useCreateCheckout(order: CardOrder): TopUpCreation<CardCheckout> {
   const { cards } = useWalletServices();
-  return useCreateTopUp((order, idempotencyKey) => cards.createCheckout(order, idempotencyKey));
+  return useCreateTopUp(order, (...request) => cards.createCheckout(...request));
 }
 
 export function useCardPurchase(id: string): UseQueryResult<CardPurchase> {

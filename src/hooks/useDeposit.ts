@@ -17,11 +17,11 @@ export function useDepositRoutes(): UseQueryResult<DepositRoute[]> {
   });
 }
 
-export function useCreateDeposit(): TopUpCreation<DepositOrder, ChainDeposit> {
+export function useCreateDeposit(order: DepositOrder): TopUpCreation<ChainDeposit> {
   const { deposits } = useWalletServices();
   const queryClient = useQueryClient();
-  return useCreateTopUp(async (order, idempotencyKey) => {
-    const deposit = await deposits.createDeposit(order, idempotencyKey);
+  return useCreateTopUp(order, async (...request) => {
+    const deposit = await deposits.createDeposit(...request);
     queryClient.setQueryData(['deposit', deposit.id], deposit);
     return deposit;
   });

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { bigintSchema } from '../money/moneySchemas';
 import { TRANSACTION_STATUSES } from './transaction';
 
+const LATE_PAYMENT_WINDOW_MS = 60 * 60_000;
+
 export const topUpSchema = v.object({
   id: v.string(),
   kind: v.picklist(['card_topup', 'chain_topup']),
@@ -18,3 +20,10 @@ export const topUpSchema = v.object({
 
 /** A card purchase or chain deposit, as the backend reports it. */
 export type TopUp = v.InferOutput<typeof topUpSchema>;
+
+/** A top-up that was recently cancelled or expired may have been paid all the same. */
+export function isAwaitingDelivery({ status, createdAtMs }: TopUp, nowMs: number): boolean {
+  return (
+    status === 'pending' || (status === 'expired' && nowMs - createdAtMs < LATE_PAYMENT_WINDOW_MS)
+  );
+}
