@@ -36,7 +36,7 @@ export async function openHeadlessApp(wallet: TestWallet) {
 
   return {
     addFavourite: (name: string, target: string) =>
-      services.favourites.addFavourite({ name, target }),
+      services.favourites.saveFavourite(target, { name, target }),
 
     /** Pays from the balance of `amount`. */
     async sendPayment(

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import type { Device } from './device';
+import { ORIGINS } from './environment';
 
 /** `expected` is the text of each card's amount. Home need not be the screen in view. */
 export async function expectBalances(page: Page, expected: { cash: string; bitcoin: string }) {
@@ -41,4 +42,12 @@ export async function exportHistory(device: Device): Promise<Record<string, stri
   await expect.poll(async () => (await device.getState()).sharedFiles).toHaveLength(1);
   const [file] = (await device.getState()).sharedFiles;
   return Papa.parse<Record<string, string>>(file?.content ?? '', { header: true }).data;
+}
+
+/** Keeps the page's requests to the wallet network waiting until the returned function is called. */
+export async function holdWalletNetwork(page: Page): Promise<() => void> {
+  let releaseRequests = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(`${ORIGINS.simulatorUrl}/**`, (route) => released.then(() => route.continue()));
+  return releaseRequests;
 }

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  valueText: { flexShrink: 1 },
+  valueText: { flexShrink: 1, minWidth: 0 },
 });

@@ -10,7 +10,8 @@ import { SheetPage } from '../shared/SheetPage';
 import { SuccessActionBanner } from '../shared/SuccessActionBanner';
 import { DetailGroups } from './DetailGroups';
 import { OutcomeBanner } from './OutcomeBanner';
-import { PayeeActions } from './PayeeActions';
+import { PayAgainButton } from './PayAgainButton';
+import { SaveFavouriteChip } from './SaveFavouriteChip';
 import { TOP_UP_STATUS_ROUTES } from './topUpStatusRoutes';
 import { TransactionHeading } from './TransactionHeading';
 
@@ -26,8 +27,8 @@ export function TransactionDetailsScreen({
       const openStatus = (): void => navigation.navigate(statusRoute, { id });
       return <Button label="See top-up status" variant="outline" onPress={openStatus} />;
     }
-    if (!reusableTarget) return null;
-    return <PayeeActions target={reusableTarget} isPending={status === 'pending'} />;
+    // A payment with an unknown outcome is never offered again: both could settle.
+    return reusableTarget && status !== 'pending' && <PayAgainButton target={reusableTarget} />;
   }
 
   return (
@@ -48,6 +49,7 @@ export function TransactionDetailsScreen({
       {transaction && (
         <>
           <TransactionHeading transaction={transaction} />
+          {transaction.reusableTarget && <SaveFavouriteChip target={transaction.reusableTarget} />}
           <OutcomeBanner transaction={transaction} />
           <SuccessActionBanner transaction={transaction} />
           <DetailGroups transaction={transaction} />

@@ -31,6 +31,6 @@ export function TransactionHeading({ transaction }: { transaction: Transaction }
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center' },
+  heading: { alignItems: 'center', gap: spacing.xs },
   title: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

@@ -5,8 +5,7 @@ import { isDebit, isVoid } from '../../domain/history/transactionAmounts';
 import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import { getOtherBalanceKind } from '../../domain/money/money';
-
-const IDENTIFIER_END_LENGTH = 6;
+import { abbreviateCode } from '../../domain/text/abbreviateCode';
 
 /** A detail without a `value` does not apply, and is not shown. */
 export interface Detail {
@@ -17,9 +16,7 @@ export interface Detail {
 }
 
 function buildIdentifierDetail(label: string, identifier: string | undefined): Detail {
-  const value =
-    identifier &&
-    `${identifier.slice(0, IDENTIFIER_END_LENGTH)}…${identifier.slice(-IDENTIFIER_END_LENGTH)}`;
+  const value = identifier && abbreviateCode(identifier);
   return { label, value, copy: { text: identifier, name: label } };
 }
 
