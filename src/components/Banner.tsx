@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  text: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 });

@@ -5,6 +5,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
 
 import { useWalletServices } from '../contexts/WalletServicesContext';
 import type { Favourite, FavouriteFields } from '../domain/favourites/favourite';
@@ -46,11 +48,10 @@ export function useHasDamagedFavourites(): boolean {
   return useFavouriteList('hasDamagedRecords').data ?? false;
 }
 
-/** Adds a Favourite if `id` is unset. */
+/** Adds a Favourite if `id` is unset: one, however often the caller saves. */
 export function useSaveFavourite(id: string | undefined): FavouriteMutation<FavouriteFields> {
-  return useFavouriteMutation((service, fields) =>
-    id === undefined ? service.addFavourite(fields) : service.updateFavourite(id, fields),
-  );
+  const [newId] = useState(() => generateUuid());
+  return useFavouriteMutation((service, fields) => service.saveFavourite(id ?? newId, fields));
 }
 
 export function useRemoveFavourite(): FavouriteMutation<Favourite> {

@@ -13,15 +13,16 @@ import { sanitizeText } from '../../domain/text/sanitizeText';
 import { INPUT_ERROR_MESSAGES } from '../shared/describePaymentError';
 
 const INVOICE_MESSAGE = 'An invoice can be paid only once. Ask for a Lightning address instead.';
+const TARGET_ERROR_MESSAGES = {
+  ...INPUT_ERROR_MESSAGES,
+  unrecognized: 'Enter a Lightning address, like name@example.com.',
+  expired_invoice: INVOICE_MESSAGE,
+};
 
 /** Returns the canonical target, or the message to show beside the field. */
 function parseTarget(text: string, network: Network, others: Favourite[]): Result<string, string> {
-  if (text.trim() === '') return { ok: false, error: 'Enter a Lightning address.' };
   const input = parsePaymentInput(text, { network, nowMs: Date.now() });
-  if (!input.ok) {
-    const isInvoice = input.error === 'expired_invoice';
-    return { ok: false, error: isInvoice ? INVOICE_MESSAGE : INPUT_ERROR_MESSAGES[input.error] };
-  }
+  if (!input.ok) return { ok: false, error: TARGET_ERROR_MESSAGES[input.error] };
   const target = formatReusableTarget(input.value);
   if (target === undefined) return { ok: false, error: INVOICE_MESSAGE };
   const duplicate = others.find((favourite) => favourite.target === target);

@@ -11,6 +11,7 @@ import { useBreakpoints } from '../../components/useBreakpoints';
 import { spacing } from '../../constants/theme';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
+import { AmountLimits } from './AmountLimits';
 import { describePayee } from './describePayee';
 import { PaymentBanner } from './PaymentBanner';
 import { QuotedAmount } from './QuotedAmount';
@@ -26,6 +27,7 @@ interface AmountStepProps {
 export function AmountStep({ payment, onReview }: AmountStepProps): ReactNode {
   const { payee, draft, balance, isBlocked } = payment;
   const { isShort } = useBreakpoints();
+  const { address } = describePayee(payee);
   const isMax = draft.request.amount === 'max';
   const hasAmount = isMax || draft.entry.amount.amountMinor > 0n;
 
@@ -37,20 +39,21 @@ export function AmountStep({ payment, onReview }: AmountStepProps): ReactNode {
   );
 
   return (
-    <SheetPage title="Confirm" gap={isShort ? 'xs' : 'md'} footer={footer}>
-      <View>
-        {!isShort && (
+    <SheetPage title={isShort ? address : 'Confirm'} gap={isShort ? 'xs' : 'md'} footer={footer}>
+      {!isShort && (
+        <View>
           <Text variant="caption" color="textMuted" align="center">
             To
           </Text>
-        )}
-        <Text weight="bold" align="center">
-          {describePayee(payee).address}
-        </Text>
-      </View>
+          <Text weight="bold" align="center">
+            {address}
+          </Text>
+        </View>
+      )}
       <CenteredContent gap="xs">
         {isMax ? <QuotedAmount payment={payment} /> : <SwitchableAmount entry={draft.entry} />}
       </CenteredContent>
+      {!hasAmount && !isShort && <AmountLimits payee={payee} />}
       <PaymentBanner payment={payment} />
       <View style={styles.sourceAndMax}>
         <View style={styles.source}>

@@ -24,8 +24,8 @@ export function CameraDenied({ isBusy, onChoosePhoto }: CameraDeniedProps): Reac
       <Text role="heading" weight="bold" align="center">
         Camera access is off
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
-        Allow it in Settings to scan, or paste a code below.
+      <Text variant="caption" color="textMuted" align="center" style={styles.message}>
+        Allow it in Settings, or paste a code below.
       </Text>
       <ChipRow>
         <Chip
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.lg,
   },
+  message: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { INPUT_ERROR_MESSAGES } from '../shared/describePaymentError';
 import { PaymentCodeField } from '../shared/PaymentCodeField';
@@ -8,6 +9,7 @@ import type { InputSubmission } from './useInputSubmission';
 /** Takes a typed or pasted payment code. Paste never shows the clipboard, which can hold a secret. */
 export function PayeeField({ submission }: { submission: InputSubmission }): ReactNode {
   const { clipboard } = useDependencies().device;
+  const { isNarrow } = useBreakpoints();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
 
@@ -30,7 +32,7 @@ export function PayeeField({ submission }: { submission: InputSubmission }): Rea
     <PaymentCodeField
       label="Invoice or address"
       labelHidden
-      placeholder="Invoice or address"
+      placeholder={isNarrow ? 'Enter address' : 'Invoice or address'}
       value={text}
       returnKeyType="go"
       action={

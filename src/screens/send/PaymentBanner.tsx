@@ -8,6 +8,7 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import { ConnectionBanner } from '../home/ConnectionBanner';
 import { describeWalletError } from '../shared/describeWalletError';
+import { KeypadError } from '../shared/KeypadError';
 import { SessionFailureBanner } from '../unlock/SessionFailureBanner';
 import { describeQuoteError } from './describeQuoteError';
 import type { Payment } from './usePayment';
@@ -19,14 +20,23 @@ function renderQuoteError(
 ): ReactNode {
   const { message, remedy } = describeQuoteError(error, format);
   const actions = {
-    retry: { label: 'Retry', onPress: refreshQuote },
+    retry: { label: 'Tap to retry.', onPress: refreshQuote },
     // "Max" of Digital Cash must not be one tap away from all of the user's savings.
     use_bitcoin:
       draft.request.amount === 'max'
         ? undefined
-        : { label: 'Use Bitcoin', onPress: () => draft.selectBalance('bitcoin') },
+        : { label: 'Use Bitcoin instead.', onPress: () => draft.selectBalance('bitcoin') },
   };
-  return <Banner variant="danger" message={message} action={remedy && actions[remedy]} />;
+  const action = remedy && actions[remedy];
+  if (!action) return <KeypadError message={message} />;
+  return (
+    <Banner
+      variant="danger"
+      message={`${message} ${action.label}`}
+      emphasis={action.label}
+      onPress={action.onPress}
+    />
+  );
 }
 
 function renderShortfall(quote: PaymentQuote, format: MoneyFormat): ReactNode {
@@ -36,7 +46,7 @@ function renderShortfall(quote: PaymentQuote, format: MoneyFormat): ReactNode {
   const feeClause = feeMinor > 0n ? `, including the ${fee} fee` : '';
   const cashReason = cashError ? ` ${describeQuoteError(cashError, format).message}` : '';
   const message = `You need ${shortfall} more in ${BALANCE_NAMES[kind]}${feeClause}.${cashReason}`;
-  return <Banner variant="danger" message={message} emphasis={shortfall} />;
+  return <KeypadError message={message} emphasis={shortfall} />;
 }
 
 function renderBitcoinFallback({ cashError }: PaymentQuote, format: MoneyFormat): ReactNode {

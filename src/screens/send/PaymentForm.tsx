@@ -1,9 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { AmountStep } from './AmountStep';
 import { ReviewStep } from './ReviewStep';
 import { usePayment, type PaymentOptions } from './usePayment';
+
+/** Pay appears where Review was, and the second half of a double tap must not press it. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Starts at the review when the amount is known, and otherwise at the keypad. */
 export function PaymentForm(options: PaymentOptions): ReactNode {
@@ -13,6 +17,7 @@ export function PaymentForm(options: PaymentOptions): ReactNode {
   const [step, setStep] = useState<'prefilled_review' | 'amount' | 'review'>(
     payee.fixedAmount || initialAmount ? 'prefilled_review' : 'amount',
   );
+  const [debouncedStep] = useDebounce(step, DOUBLE_TAP_INTERVAL_MS);
   const openKeypad = (): void => setStep('amount');
 
   usePreventRemove(payment.isPaying || step === 'review', ({ data: { action } }) => {
@@ -23,6 +28,10 @@ export function PaymentForm(options: PaymentOptions): ReactNode {
   });
 
   if (step === 'amount') return <AmountStep payment={payment} onReview={() => setStep('review')} />;
-  if (step === 'review') return <ReviewStep payment={payment} onBack={openKeypad} />;
+  if (step === 'review') {
+    return (
+      <ReviewStep payment={payment} isPayDisabled={step !== debouncedStep} onBack={openKeypad} />
+    );
+  }
   return <ReviewStep payment={payment} onEditAmount={payee.fixedAmount ? undefined : openKeypad} />;
 }

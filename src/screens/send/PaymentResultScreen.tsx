@@ -54,7 +54,7 @@ export function PaymentResultScreen({
       {result.status === 'pending' && (
         <Banner
           lead="No need to pay again."
-          message="You can close this. History will show how it ends."
+          message="You can close this and follow it in History."
         />
       )}
     </SheetPage>

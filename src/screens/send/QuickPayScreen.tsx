@@ -31,27 +31,8 @@ export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): Re
       submission.rejectInput("Couldn't find a QR code in that photo. Try a sharper or closer one.");
   }
 
-  const footer = (
-    <ButtonRow>
-      <Button
-        variant="outline"
-        icon="star"
-        label="Favourites"
-        onPress={() => navigation.navigate('Favourites')}
-      />
-      {nfcAvailability !== 'absent' && (
-        <Button
-          variant="outline"
-          icon="contactless"
-          label="Tap to pay"
-          onPress={() => navigation.navigate('TapToPay')}
-        />
-      )}
-    </ButtonRow>
-  );
-
   return (
-    <SheetPage title="Quick Pay" layout="form" gap="md" footer={footer}>
+    <SheetPage title="Quick Pay" layout="form" gap="md">
       {hasCameraAccess === false ? (
         <CameraDenied isBusy={isBusy} onChoosePhoto={() => void submitPhoto()} />
       ) : (
@@ -71,6 +52,22 @@ export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): Re
         />
       )}
       <PayeeField submission={submission} />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon="star"
+          label="Favourites"
+          onPress={() => navigation.navigate('Favourites')}
+        />
+        {nfcAvailability !== 'absent' && (
+          <Button
+            variant="outline"
+            icon="contactless"
+            label="Tap to pay"
+            onPress={() => navigation.navigate('TapToPay')}
+          />
+        )}
+      </ButtonRow>
     </SheetPage>
   );
 }

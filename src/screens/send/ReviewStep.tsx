@@ -19,13 +19,19 @@ const HIDDEN_NAVIGATION = { onBack: undefined, onClose: undefined };
 
 interface ReviewStepProps {
   payment: Payment;
+  isPayDisabled?: boolean;
   /** Set if the keypad came first. */
   onBack?: () => void;
   /** Set if the amount was prefilled and can be changed. */
   onEditAmount?: () => void;
 }
 
-export function ReviewStep({ payment, onBack, onEditAmount }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  payment,
+  isPayDisabled = false,
+  onBack,
+  onEditAmount,
+}: ReviewStepProps): ReactNode {
   const { payee, draft, favourite, amounts, isBlocked, isPaying } = payment;
   const { destination, details } = payee;
   const format = useMoneyFormat();
@@ -38,7 +44,7 @@ export function ReviewStep({ payment, onBack, onEditAmount }: ReviewStepProps): 
       <PaymentBanner payment={payment} />
       <Button
         label={total && !isBlocked ? `Pay ${total}` : 'Pay'}
-        disabled={!total || isBlocked}
+        disabled={!total || isBlocked || isPayDisabled}
         busy={isPaying}
         onPress={payment.submitPayment}
       />

@@ -13,7 +13,7 @@ function describeFailure(transaction: Transaction, format: MoneyFormat): string 
   if (transaction.isRefundPending)
     return `Your ${formatMoney(amount, format)} is on its way back to you.`;
   if (fee.amountMinor > 0n) return `Your money is back, less a ${formatMoney(fee, format)} fee.`;
-  return "The payee wasn't paid, and the money is still yours.";
+  return `The payee wasn't paid. You still have your ${formatMoney(amount, format)}.`;
 }
 
 /** A payment that history does not list yet is pending: absence proves no failure. */

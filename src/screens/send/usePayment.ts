@@ -47,9 +47,13 @@ export function usePayment({ payee, initialAmount, onSubmitted }: PaymentOptions
 
   function submitPayment(): void {
     if (!quote) return;
+    const { amount } = draft.request;
+    // A swap can round the entered amount, and a Favourite must not drift with each payment.
+    const isEnteredAmountUsable = amount !== 'max' && amount.kind === quote.balance;
+    const lastAmount = isEnteredAmountUsable ? amount : getPaymentAmounts(quote).amount;
     submission.submitQuote(quote, {
       onSubmitted: (transactionId) => {
-        favourite.recordPayment(getPaymentAmounts(quote).amount);
+        favourite.recordPayment(lastAmount);
         onSubmitted(transactionId);
       },
       onRefused: latest.refreshQuote,

@@ -17,8 +17,8 @@ export interface FavouriteList {
   hasDamagedRecords: boolean;
 }
 
-function createFavourite(fields: FavouriteFields): Favourite {
-  return { id: generateUuid(), ...fields, balance: 'cash', createdAt: new Date().toISOString() };
+function createFavourite(id: string, fields: FavouriteFields): Favourite {
+  return { id, ...fields, balance: 'cash', createdAt: new Date().toISOString() };
 }
 
 /** Stores each Favourite in its own record, so that damage to one leaves the others readable. */
@@ -41,12 +41,11 @@ export class FavouriteService {
     };
   }
 
-  addFavourite(fields: FavouriteFields): Promise<void> {
-    return this.table.putRows([createFavourite(fields)]);
-  }
-
-  updateFavourite(id: string, fields: FavouriteFields): Promise<void> {
-    return this.table.updateRow(id, fields);
+  /** Adds the Favourite of `id`, or changes `fields` if it exists. */
+  async saveFavourite(id: string, fields: FavouriteFields): Promise<void> {
+    await this.table.load();
+    const favourite = this.table.rows.get(id) ?? createFavourite(id, fields);
+    await this.table.putRows([{ ...favourite, ...fields }]);
   }
 
   removeFavourite(id: string): Promise<void> {
@@ -62,7 +61,7 @@ export class FavouriteService {
     await this.table.load();
     const favourite =
       this.table.listRows().find((row) => row.target === target) ??
-      createFavourite({ name: suggestFavouriteName(target), target });
+      createFavourite(generateUuid(), { name: suggestFavouriteName(target), target });
     await this.table.putRows([
       { ...favourite, balance: amount.kind, lastAmountMinor: amount.amountMinor },
     ]);
