@@ -39,7 +39,8 @@ def start_module(command: str, environment: Mapping[str, str]) -> Iterator[subpr
         try:
             yield process
         finally:
-            with suppress(ProcessLookupError):
+            # macOS raises PermissionError for a group whose only process has exited.
+            with suppress(ProcessLookupError, PermissionError):
                 os.killpg(process.pid, signal.SIGKILL)
 
 

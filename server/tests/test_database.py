@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 
 @pytest.fixture
@@ -31,3 +31,25 @@ async def test_open_transactions_do_not_block_reads(database):
 
         async with database.open_read_session() as session:
             assert await session.scalar(select(1)) == 1
+
+
+@pytest.mark.settings(database_timeout_sec=3)
+async def test_timeout_does_not_wait_for_a_server_that_ignores_cancellation(database):
+    statement = (
+        "DO $$ BEGIN PERFORM pg_sleep(60); "
+        "EXCEPTION WHEN query_canceled THEN BEGIN PERFORM pg_sleep(60); "
+        "EXCEPTION WHEN query_canceled THEN PERFORM pg_sleep(60); END; END $$"
+    )
+
+    with pytest.raises(TimeoutError):
+        async with database.open_read_session() as session:
+            await session.execute(text(statement))
+
+    async with database.open_read_session() as session:
+        was_still_running = await session.scalar(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND wait_event = 'PgSleep'"
+            )
+        )
+    assert was_still_running

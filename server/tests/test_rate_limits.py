@@ -6,7 +6,8 @@ from sqlalchemy import func, select
 
 from tests.support.addresses import claim_address
 from twofold.app import create_app
-from twofold.rate_limits import RateLimitCounter, delete_expired_rate_limit_counters
+from twofold.cleanup import delete_expired_rows
+from twofold.rate_limits import RateLimitCounter
 
 
 @pytest.fixture(autouse=True)
@@ -108,7 +109,7 @@ async def test_cleanup_deletes_only_expired_counters(client, context, time_machi
     time_machine.shift(60)
     await claim_address(client)
 
-    await delete_expired_rate_limit_counters(context)
+    await delete_expired_rows(context)
 
     async with context.database.open_read_session() as session:
         earliest_expiry = await session.scalar(select(func.min(RateLimitCounter.expires_at)))

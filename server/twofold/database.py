@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import AdaptedConnection, DateTime, MetaData, Text, event
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -30,19 +30,27 @@ class Base(DeclarativeBase):
 
 
 def create_engine(settings: DatabaseSettings, **engine_options: object) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         # As `dsn`, the URL keeps libpq parameters, such as `sslmode`, that SQLAlchemy rejects.
         connect_args={
             "dsn": settings.database_url,
             "timeout": settings.database_timeout_sec,
             "command_timeout": settings.database_timeout_sec,
+            "server_settings": {"statement_timeout": f"{settings.database_timeout_sec}s"},
         },
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
         **engine_options,
     )
+    event.listen(engine.sync_engine, "invalidate", _abort_connection)
+    return engine
+
+
+def _abort_connection(connection: AdaptedConnection, *_event_arguments: object) -> None:
+    """Drops the socket. After a timeout, a graceful close waits for the server indefinitely."""
+    connection.driver_connection.terminate()
 
 
 class ConnectionQueue:

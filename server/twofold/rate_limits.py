@@ -4,11 +4,9 @@ import hashlib
 import time
 from datetime import UTC, datetime
 
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twofold.context import AppContext
 from twofold.database import Base, Database
 from twofold.errors import RateLimitedError
 
@@ -49,11 +47,4 @@ async def enforce_rate_limit(database: Database, subject: str, limit: int) -> No
     if request_count > limit:
         raise RateLimitedError(
             f"more than {limit} requests in {WINDOW_SEC} s", retry_after_sec=remaining_sec
-        )
-
-
-async def delete_expired_rate_limit_counters(context: AppContext) -> None:
-    async with context.database.begin_transaction() as session:
-        await session.execute(
-            delete(RateLimitCounter).where(RateLimitCounter.expires_at < datetime.now(UTC))
         )

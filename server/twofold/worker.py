@@ -7,12 +7,11 @@ import structlog
 from celery import Celery
 from celery.beat import EmbeddedService, Scheduler
 
-from twofold.api.idempotency import delete_expired_idempotency_records
+from twofold.cleanup import delete_expired_rows
 from twofold.context import AppContext
 from twofold.database import Database
 from twofold.prices.service import refresh_prices
 from twofold.providers import Providers
-from twofold.rate_limits import delete_expired_rate_limit_counters
 from twofold.settings import Settings
 from twofold.top_ups.jobs import WATCH_INTERVAL_SEC, watch_top_ups
 
@@ -33,8 +32,7 @@ def build_schedule(settings: Settings) -> dict[Job, float]:
     return {
         watch_top_ups: WATCH_INTERVAL_SEC,
         refresh_prices: settings.price_refresh_interval_sec,
-        delete_expired_idempotency_records: CLEANUP_INTERVAL_SEC,
-        delete_expired_rate_limit_counters: CLEANUP_INTERVAL_SEC,
+        delete_expired_rows: CLEANUP_INTERVAL_SEC,
     }
 
 

@@ -8,8 +8,8 @@ from sqlalchemy import func, select
 from tests.support.addresses import SPARK_ADDRESS
 from twofold.addresses.models import Address
 from twofold.api.dependencies import ResourceId, WriteSession
-from twofold.api.idempotency import delete_expired_idempotency_records
 from twofold.api.routing import create_signed_router
+from twofold.cleanup import delete_expired_rows
 from twofold.errors import ProviderUnavailableError
 
 IDEMPOTENCY_KEY = "3f2b8c1e-5d4a-4b6f-9e7d-0a1b2c3d4e5f"
@@ -106,7 +106,7 @@ async def test_result_is_retained_for_24_hours(client, context, time_machine):
     time_machine.move_to("2027-01-01T12:00:00Z", tick=False)
     first = await post_resource(client)
     time_machine.shift(timedelta(hours=24))
-    await delete_expired_idempotency_records(context)
+    await delete_expired_rows(context)
 
     replay = await post_resource(client)
 
@@ -117,7 +117,7 @@ async def test_replay_after_retention_creates_nothing(client, context, time_mach
     time_machine.move_to("2027-01-01T12:00:00Z", tick=False)
     await post_resource(client)
     time_machine.shift(timedelta(hours=25))
-    await delete_expired_idempotency_records(context)
+    await delete_expired_rows(context)
 
     replay = await post_resource(client)
 

@@ -49,7 +49,7 @@ def log_failure(request: Request, error: Exception, api_error: ApiError) -> None
         "request_failed",
         route=request.scope["route"].name,
         code=api_error.code,
-        cause=type(error.__cause__ or error).__name__,
+        cause=type(api_error.__cause__ or error).__name__,
         exc_info=error if api_error.code == "internal_error" else None,
     )
 

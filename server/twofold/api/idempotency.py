@@ -7,14 +7,12 @@ from uuid import UUID, uuid5
 
 from asyncpg import UniqueViolationError
 from fastapi import Request, Response
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twofold.api.signatures import get_request_target
-from twofold.context import AppContext
 from twofold.database import Base, Database
 from twofold.errors import IdempotencyKeyReusedError, InvalidRequestError
 
@@ -56,14 +54,6 @@ async def execute_once(
         if isinstance(error.driver_exception, UniqueViolationError):
             raise IdempotencyKeyReusedError("Idempotency-Key has expired") from error
         raise
-
-
-async def delete_expired_idempotency_records(context: AppContext) -> None:
-    cutoff = datetime.now(UTC) - RETENTION_PERIOD
-    async with context.database.begin_transaction() as session:
-        await session.execute(
-            delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff)
-        )
 
 
 async def _lock_record(session: AsyncSession, request: Request) -> IdempotencyRecord:

@@ -1,4 +1,3 @@
-import asyncio
 from decimal import Decimal, InvalidOperation
 from typing import Protocol
 
@@ -6,9 +5,8 @@ import httpx
 from jsonpointer import JsonPointerException, resolve_pointer
 
 from twofold.errors import ProviderUnavailableError
+from twofold.provider_timeout import enforce_provider_timeout
 from twofold.settings import Settings
-
-REQUEST_TIMEOUT_SEC = 5
 
 
 class PriceSource(Protocol):
@@ -28,10 +26,11 @@ class JsonTickerPriceSource:
         url = self._url_template.replace("{currency}", currency)
         pointer = self._pointer_template.replace("{currency}", currency)
         try:
-            response = await asyncio.wait_for(self._client.get(url), REQUEST_TIMEOUT_SEC)
+            async with enforce_provider_timeout():
+                response = await self._client.get(url)
             document = response.raise_for_status().json(parse_float=Decimal)
             return Decimal(str(resolve_pointer(document, pointer)))
-        except (httpx.HTTPError, TimeoutError) as error:
+        except httpx.HTTPError as error:
             raise ProviderUnavailableError(f"ticker failed for currency={currency}") from error
         except (ValueError, JsonPointerException, InvalidOperation) as error:
             raise ProviderUnavailableError(f"ticker has no number at pointer={pointer}") from error
