@@ -7,8 +7,8 @@ import { createNativeConfig } from '../plugins/nativeConfig';
 
 const config: ExpoConfig = {
   ...createNativeConfig({
-    name: 'Twofold Dev',
-    identifier: 'app.twofold.wallet.dev',
+    name: 'Twofold Regtest',
+    identifier: 'app.twofold.wallet.regtest',
     assetDirectory: '../assets',
   }),
   platforms: ['ios', 'android', 'web'],
