@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { rowStyles } from './rowStyles';
@@ -13,7 +13,7 @@ interface InfoRowProps {
 
 export function InfoRow({ icon, title, message }: InfoRowProps): ReactElement {
   return (
-    <View style={rowStyles.row}>
+    <View style={[rowStyles.row, title !== undefined && styles.titled]}>
       <Icon name={icon} />
       <View style={rowStyles.content}>
         {title !== undefined && <Text weight="bold">{title}</Text>}
@@ -24,3 +24,7 @@ export function InfoRow({ icon, title, message }: InfoRowProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  titled: { alignItems: 'flex-start' },
+});

@@ -23,7 +23,7 @@ const FAILURE_MESSAGES: Partial<Record<ClaimStatus, string>> = {
 function getHint(status: ClaimStatus, username: string): string {
   if (status === 'available') return `${username} is available.`;
   if (status === 'unknown') return 'Checking…';
-  return `${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} letters, digits, dots or underscores.`;
+  return `Use ${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} letters, digits, . or _`;
 }
 
 export function ClaimAddressScreen({ navigation }: SheetScreenProps<'ClaimAddress'>): ReactNode {
@@ -81,8 +81,16 @@ export function ClaimAddressScreen({ navigation }: SheetScreenProps<'ClaimAddres
         />
       )}
       <Group>
-        <InfoRow icon="lock" message="The name is permanent. You can't change it later." />
-        <InfoRow icon="eye" message="Anyone who pays you sees it. It needn't be your real name." />
+        <InfoRow
+          icon="lock"
+          title="It's permanent"
+          message="A wallet has one name. You can't change it later."
+        />
+        <InfoRow
+          icon="eye"
+          title="It's public"
+          message="It starts your Lightning address, so anyone who pays you sees it."
+        />
       </Group>
     </SheetPage>
   );

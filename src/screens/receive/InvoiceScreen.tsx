@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CenteredContent } from '../../components/CenteredContent';
 import { Spinner } from '../../components/Spinner';
@@ -7,6 +8,7 @@ import { StatusSummary } from '../../components/StatusSummary';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { useHasExpired } from '../../hooks/useCountdown';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { describeWalletError } from '../shared/describeWalletError';
 import { SheetPage } from '../shared/SheetPage';
@@ -21,6 +23,7 @@ export function InvoiceScreen({ route }: SheetScreenProps<'Invoice'>): ReactNode
   const { data: invoice, error, isFetching, refetch } = useNewInvoice(amountSats, note);
   const isPaid = useIsInvoicePaid(invoice?.id);
   const hasExpired = useHasExpired(invoice?.expiresAtMs);
+  const isOffline = useIsOffline();
   const amountText = formatMoney({ kind: 'bitcoin', amountMinor: amountSats }, format);
 
   function renderCreateButton(label: string): ReactNode {
@@ -48,6 +51,13 @@ export function InvoiceScreen({ route }: SheetScreenProps<'Invoice'>): ReactNode
           title="Invoice expired"
           message={`It can no longer be paid. Create a new one for ${amountText}.`}
         />
+        {isOffline && (
+          <Banner
+            icon="wifi-off"
+            lead="You're offline."
+            message="Connect to see whether it was paid in time."
+          />
+        )}
       </SheetPage>
     );
   }

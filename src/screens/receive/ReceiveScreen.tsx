@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { useLightningAddress } from '../../hooks/useLightningAddress';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { SheetPage } from '../shared/SheetPage';
 import { LightningAddressPanel } from './LightningAddressPanel';
@@ -12,13 +13,24 @@ const ADDRESS_TYPES = ['Lightning', 'Spark'] as const;
 
 export function ReceiveScreen({ navigation }: SheetScreenProps<'Receive'>): ReactNode {
   const [selectedType, setSelectedType] = useState<(typeof ADDRESS_TYPES)[number]>('Lightning');
+  const addressQuery = useLightningAddress();
+  const canClaim = selectedType === 'Lightning' && addressQuery.data === null;
 
   return (
     <SheetPage
       title="Receive"
       gap="sm"
       footer={
-        <Button label="Request amount" onPress={() => navigation.navigate('RequestAmount')} />
+        <>
+          {canClaim && (
+            <Button
+              label="Claim address"
+              variant="outline"
+              onPress={() => navigation.navigate('ClaimAddress')}
+            />
+          )}
+          <Button label="Request amount" onPress={() => navigation.navigate('RequestAmount')} />
+        </>
       }
     >
       <ChipRow>
@@ -33,7 +45,7 @@ export function ReceiveScreen({ navigation }: SheetScreenProps<'Receive'>): Reac
         ))}
       </ChipRow>
       {selectedType === 'Lightning' ? (
-        <LightningAddressPanel onClaim={() => navigation.navigate('ClaimAddress')} />
+        <LightningAddressPanel addressQuery={addressQuery} />
       ) : (
         <SparkAddressPanel />
       )}

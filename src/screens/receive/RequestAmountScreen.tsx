@@ -78,7 +78,7 @@ export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmo
         placeholder="Add a note (optional)"
         value={noteText}
         onChangeText={setNoteText}
-        hint={`The payer sees it. Up to ${MAX_NOTE_LENGTH} characters.`}
+        hint={`Up to ${MAX_NOTE_LENGTH} characters. Payers see it.`}
         error={noteError}
         returnKeyType="done"
       />

@@ -11,7 +11,7 @@ interface ShareableCodeProps {
   /** What is copied and shared. */
   text: string;
   qrValue: string;
-  /** Rendered between the QR code and the buttons. */
+  /** The details of the code. On a short screen they follow the buttons, which stay in view. */
   children: ReactNode;
 }
 
@@ -27,8 +27,9 @@ export function ShareableCode({ label, text, qrValue, children }: ShareableCodeP
         size={isShort ? 'medium' : 'large'}
         onPress={() => copyText(text, label)}
       />
-      {children}
+      {!isShort && children}
       <CopyShareRow text={text} label={label} />
+      {isShort && children}
     </CenteredContent>
   );
 }

@@ -29,7 +29,7 @@ export function ContactedServices(): ReactNode {
       <InfoRow
         icon="server"
         title="Twofold's server"
-        message={`At ${new URL(apiUrl).host}, for the bitcoin price, your Lightning address and top-ups. It can tell one wallet from another, but never gets your keys, notes or Favourites.`}
+        message={`At ${new URL(apiUrl).host}, for the bitcoin price, your Lightning address and top-ups. It can tell one wallet from another, and sees the amounts of top-ups and of payments to your Lightning address. It never gets your recovery phrase, notes or Favourites.`}
       />
       <InfoRow
         icon="at-sign"

@@ -9,7 +9,7 @@ export function TrustedParties(): ReactNode {
       <InfoRow
         icon="smartphone"
         title="Twofold"
-        message="Your keys stay on this phone, so we can't spend or freeze your money. You trust our server to direct top-ups and payments to your Lightning address to you, and to report the bitcoin price."
+        message="Your keys stay on this phone, so we can't spend or freeze your money. You trust our server to report the bitcoin price, and to name your wallet when you top up or someone pays your Lightning address."
       />
       <InfoRow
         icon="zap"

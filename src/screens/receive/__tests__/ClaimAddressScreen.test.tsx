@@ -108,7 +108,7 @@ test('shows the address when the reply to a stored claim is lost', async () => {
 
   await claimName('sam');
 
-  expect(await screen.findByText('sam@twofold.example')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('sam@twofold.example')).toBeOnTheScreen();
 });
 
 test('Retry repeats a claim that was rate-limited', async () => {
@@ -121,5 +121,5 @@ test('Retry repeats a claim that was rate-limited', async () => {
 
   fireEvent.press(screen.getByText('Retry'));
 
-  expect(await screen.findByText('sam@twofold.example')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('sam@twofold.example')).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ test('offers Retry instead of Claim while it is unknown whether an address exist
 
   fireEvent.press(screen.getByText('Retry'));
 
-  expect(await screen.findByText('sam@twofold.example')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('sam@twofold.example')).toBeOnTheScreen();
 });
 
 test('reports a copy that failed', async () => {
