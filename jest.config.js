@@ -20,6 +20,8 @@ const nodeProject = {
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+  // Reading a global is slow in Jest's sandbox, and the bech32 and curve code does it in tight loops.
+  sandboxInjectedGlobals: ['Array', 'BigInt', 'JSON', 'Math', 'Number', 'Object', 'Uint8Array'],
 };
 
 /** `*.test.tsx`: components, screens and native wrappers, once for each platform. */

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { Transaction } from '../../src/domain/history/transaction';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
 import { startProcess, type AppProcess } from './appProcess';
@@ -9,6 +11,7 @@ const CLOCK_CHANGE_MS = 20 * 60_000;
 /** One phone: its storage, and the app, which starts again whenever it is needed. */
 export class Device {
   private readonly storage = createMemoryKeyValueStore();
+  private readonly startMutex = new Mutex();
   private process: AppProcess | undefined;
   private scheduledFaults: DeviceFault[] = [];
   private checkpointCount = 0;
@@ -19,14 +22,17 @@ export class Device {
     private readonly recordEvent: (name: string) => void,
   ) {}
 
-  async openApp(): Promise<AppProcess> {
+  openApp(): Promise<AppProcess> {
     const { setItem, multiRemove } = this.storage;
     const storage = {
       ...this.storage,
       setItem: (key: string, value: string) => this.runWrite(() => setItem(key, value)),
       multiRemove: (keys: readonly string[]) => this.runWrite(() => multiRemove(keys)),
     };
-    return (this.process ??= await startProcess(this.network, storage, () => this.runDueFaults()));
+    return this.startMutex.runExclusive(async () => {
+      this.process ??= await startProcess(this.network, storage, () => this.runDueFaults());
+      return this.process;
+    });
   }
 
   scheduleFault(fault: DeviceFault): void {

@@ -30,7 +30,10 @@ export class Scenario {
       const intent = { device, target, tapCount: step.tapCount, tryCount: 0, confirmations: [] };
       this.intents.push(intent);
       const pollTimer = setTimeout(() => void device.pollWallet(), CONCURRENT_POLL_DELAY_MS);
-      await tryIntent(intent, scheduleDeviceFaults);
+      await tryIntent(intent, () => {
+        scheduleDeviceFaults();
+        if (step.isPollingAtPress) void device.pollWallet();
+      });
       clearTimeout(pollTimer);
     } else {
       scheduleDeviceFaults();

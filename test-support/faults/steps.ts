@@ -5,7 +5,7 @@ const LONG_HISTORY_LAG_MS = 200_000;
 const SHORT_HISTORY_LAG_MS = 20_000;
 
 /** A payment passes about 20 checkpoints, and the poll that settles it about 20 more. */
-const checkpoint = fc.noBias(fc.nat(44));
+const checkpoint = fc.noBias(fc.oneof(fc.nat(20), fc.nat(44)));
 const balance = fc.constantFrom('bitcoin', 'cash');
 const count = fc.constantFrom(1, 1, 2, 4);
 
@@ -109,6 +109,7 @@ function buildSequence(historyLagMs: number, clockFaultWeight: number) {
     deviceIndex: fc.constantFrom(0, 0, 0, 1),
     action,
     faults: fc.array(fault, { maxLength: 3 }),
+    isPollingAtPress: fc.boolean(),
     tapCount: fc.constantFrom(1, 1, 2),
     /** The time between the polls that follow the action. */
     pollIntervalMs: fc.constantFrom(0, 300, 5_000, 70_000, 310_000),

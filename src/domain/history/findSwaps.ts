@@ -1,5 +1,5 @@
 import type { Attempt } from '../payments/attempt';
-import type { SwapLookup, SwapOrder, SwapTerms } from './swapOrder';
+import { hasPaidInvoice, type SwapLookup, type SwapOrder } from './swapOrder';
 import type { Swap } from './swapTransaction';
 import type { Transfer } from './transfer';
 
@@ -31,23 +31,13 @@ function attachLikelyReturnTransfers(swaps: Swap[], transfers: SwapSources['tran
   const claimed = new Set(swaps.map(({ returnTransfer }) => returnTransfer));
   for (const swap of swaps) {
     const { order } = swap;
-    const hasPaidInvoice = order?.status === 'completed' && order.destination === 'lightning';
-    if (order?.returnTransferId || hasPaidInvoice || swap.deposit.status === 'failed') continue;
+    if (order?.returnTransferId || hasPaidInvoice(order) || swap.deposit.status === 'failed')
+      continue;
     swap.returnTransfer = [...transfers.values()].find(
       (transfer) => resemblesReturnTransfer(transfer, swap) && !claimed.has(transfer),
     );
     claimed.add(swap.returnTransfer);
   }
-}
-
-/** The explorer can leave an order's fee and output out, and then the quoted ones stand. */
-function mergeTerms(quote: SwapTerms, order: SwapOrder | undefined): SwapTerms {
-  if (order?.status !== 'completed') return quote;
-  return {
-    destination: quote.destination,
-    outputUnits: order.outputUnits || quote.outputUnits,
-    feeUsdbUnits: order.feeUsdbUnits || quote.feeUsdbUnits,
-  };
 }
 
 function buildSwap(
@@ -56,7 +46,7 @@ function buildSwap(
   quote: Attempt['swap'],
   transfers: SwapSources['transfers'],
 ): Swap | undefined {
-  const terms = quote ? mergeTerms(quote, order) : order;
+  const terms = order?.status === 'completed' ? order : (quote ?? order);
   if (!terms) return undefined;
   const returnTransfer = order?.returnTransferId
     ? transfers.get(order.returnTransferId)

@@ -24,7 +24,7 @@ const swapOrderSchema = v.object({
   paymentHash: v.optional(v.string()),
 });
 
-/** One swap, as Orchestra reports it. `outputUnits` is 0 until it completes. */
+/** One swap, as Orchestra reports it. `outputUnits` can be 0 until it completes. */
 export type SwapOrder = v.InferOutput<typeof swapOrderSchema>;
 
 export const swapLookupSchema = v.object({
@@ -37,6 +37,10 @@ export type SwapLookup = v.InferOutput<typeof swapLookupSchema>;
 
 export function isSwapOrderFinal({ status }: SwapOrder): boolean {
   return status === 'completed' || status === 'refunded';
+}
+
+export function hasPaidInvoice(order: SwapOrder | undefined): boolean {
+  return order?.status === 'completed' && order.destination === 'lightning';
 }
 
 /** Returns the part of `inputUnits` that pays the fee. */

@@ -1,6 +1,12 @@
 import { getOtherBalanceKind, type BalanceKind } from '../money/money';
 import { roundUnitsDown, roundUnitsUp, splitDebit } from '../money/networkUnits';
-import { calculateInputFee, isSwapOrderFinal, type SwapOrder, type SwapTerms } from './swapOrder';
+import {
+  calculateInputFee,
+  hasPaidInvoice,
+  isSwapOrderFinal,
+  type SwapOrder,
+  type SwapTerms,
+} from './swapOrder';
 import type { Transaction, TransactionStatus } from './transaction';
 import { formatTimestamp, sumChanges } from './transactionFields';
 import type { Transfer } from './transfer';
@@ -30,7 +36,11 @@ export function describeSwap(
 
 /** Orchestra's word is not enough: funds have arrived only when the wallet network says so. */
 function hasReturnArrived(order: SwapOrder, returnTransfer: Transfer | undefined): boolean {
-  return order.returnTransferId === undefined || returnTransfer?.status === 'completed';
+  return (
+    hasPaidInvoice(order) ||
+    order.returnTransferId === undefined ||
+    returnTransfer?.status === 'completed'
+  );
 }
 
 export function isSwapSettled({ deposit, order, returnTransfer }: Swap): boolean {

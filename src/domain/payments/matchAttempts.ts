@@ -37,12 +37,15 @@ export function buildBaseline(plan: TransferPlan, transfers: Transfer[]): Attemp
   return { networkTimeMs, transferIds };
 }
 
-function isCandidate(transfer: Transfer, attempt: Attempt): boolean {
-  return (
-    transfer.createdAtMs >= attempt.baseline.networkTimeMs &&
-    couldResultFrom(transfer, attempt) &&
-    !attempt.baseline.transferIds.includes(transfer.id)
+/** The SDK starts a send over if operators roll it back, so a failed transfer is the last choice. */
+function findTransfer(attempt: Attempt, transfers: Transfer[]): Transfer | undefined {
+  const candidates = transfers.filter(
+    (transfer) =>
+      transfer.createdAtMs >= attempt.baseline.networkTimeMs &&
+      couldResultFrom(transfer, attempt) &&
+      !attempt.baseline.transferIds.includes(transfer.id),
   );
+  return candidates.find(({ status }) => status !== 'failed') ?? candidates[0];
 }
 
 /** Of identical attempts, the one that the user is still waiting for is the likelier sender. */
@@ -63,8 +66,9 @@ export function matchAttempts({ transfers, attempts, labels }: MatchSources): Ma
     const knownId = attempt.transferId ?? labels.get(attempt.id)?.transferId;
     const transfer = knownId
       ? transfers.get(knownId)
-      : [...transfers.values()].find(
-          (candidate) => isCandidate(candidate, attempt) && !claimedIds.has(candidate.id),
+      : findTransfer(
+          attempt,
+          [...transfers.values()].filter(({ id }) => !claimedIds.has(id)),
         );
     if (!transfer) continue;
     claimedIds.add(transfer.id);

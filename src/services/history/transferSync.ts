@@ -33,10 +33,12 @@ export class TransferSync {
 
   backfillNextPages(): Promise<void> {
     return this.runOnEachFeed(async (balance) => {
-      const cursor = this.records.feedPositions.rows.get(balance)?.backfillCursor;
+      const { transfers, feedPositions } = this.records;
+      const cursor = feedPositions.rows.get(balance)?.backfillCursor;
       if (cursor === undefined) return;
-      const { olderCursor } = await this.fetchOlderPage(balance, cursor);
-      await this.records.feedPositions.updateRow(balance, { backfillCursor: olderCursor });
+      const page = await this.feeds[balance].fetchPage(OLDER_PAGE_SIZE, cursor, transfers.rows);
+      await transfers.putRows(page.transfers);
+      await feedPositions.updateRow(balance, { backfillCursor: page.olderCursor });
     });
   }
 
@@ -63,8 +65,7 @@ export class TransferSync {
     const syncedThroughMs = newestPage.transfers[OVERLAP_ROW_COUNT]?.createdAtMs ?? 0;
 
     if (position) {
-      await this.storeUpdates(newestPage.transfers);
-      await this.fetchBackTo(balance, newestPage, position.syncedThroughMs);
+      await this.storePagesBackTo(balance, newestPage, position.syncedThroughMs);
       await feedPositions.updateRow(balance, { syncedThroughMs });
     } else {
       await transfers.putRows(newestPage.transfers);
@@ -75,28 +76,20 @@ export class TransferSync {
     return newestPage.transfers;
   }
 
-  private async fetchBackTo(
+  /** A sender can backdate a token transaction, so only a row that is known already ends the search. */
+  private async storePagesBackTo(
     balance: BalanceKind,
-    newestPage: TransferPage,
+    page: TransferPage,
     timeMs: number,
   ): Promise<void> {
-    let page = newestPage;
-    while (
-      page.olderCursor !== undefined &&
-      page.transfers.every(({ createdAtMs }) => createdAtMs > timeMs)
-    ) {
-      page = await this.fetchOlderPage(balance, page.olderCursor);
-    }
-  }
-
-  private async fetchOlderPage(balance: BalanceKind, cursor: string): Promise<TransferPage> {
-    const page = await this.feeds[balance].fetchPage(
-      OLDER_PAGE_SIZE,
-      cursor,
-      this.records.transfers.rows,
+    const { rows } = this.records.transfers;
+    const hasReachedTime = page.transfers.some(
+      ({ id, createdAtMs }) => createdAtMs <= timeMs && rows.has(id),
     );
-    await this.records.transfers.putRows(page.transfers);
-    return page;
+    await this.storeUpdates(page.transfers);
+    if (hasReachedTime || page.olderCursor === undefined) return;
+    const olderPage = await this.feeds[balance].fetchPage(OLDER_PAGE_SIZE, page.olderCursor, rows);
+    await this.storePagesBackTo(balance, olderPage, timeMs);
   }
 
   private async fetchUnsettledTransfers(

@@ -1,3 +1,4 @@
+import { decodeAddress, encodeAddress } from '../../../../dev/simulator/spark/address';
 import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
 import { injectSendFault } from './paymentRoutes';
 
@@ -117,4 +118,56 @@ test('shows one row if the app stops between labelling an attempt and removing i
     { kind: 'receive' },
   ]);
   expect(restartedApp.listStoredKeys('journal')).toEqual([]);
+});
+
+test('does not take the payment of one Spark invoice for a send to the same receiver', async () => {
+  const app = await openWalletHarness({ sats: 10_000n });
+  const invoice = await app.control.createSparkInvoice({ asset: 'sats' });
+  await injectSendFault(app, 'response_lost');
+  const invoiceId = await app.sendPayment(invoice);
+  jest.advanceTimersByTime(1);
+  await injectSendFault(app, 'unreachable');
+
+  await app.sendPayment(encodeAddress(decodeAddress(invoice).identityKey));
+  await app.settleWallet();
+
+  expect(app.findTransaction(invoiceId)?.status).toBe('completed');
+});
+
+test('finds a Lightning send by its payment hash if the provider names no transfer', async () => {
+  const app = await openWalletHarness({
+    sats: 10_000n,
+    overrideClient: (client) => ({
+      payLightningInvoice: async (params) => ({
+        ...(await client.payLightningInvoice(params)),
+        transfer: null,
+      }),
+    }),
+  });
+
+  const id = await app.sendPayment('cafe@example.com');
+  await app.settleWallet();
+
+  expect(app.findTransaction(id)?.status).toBe('completed');
+});
+
+test('does not report a send as failed because the SDK rolled back its first transfer', async () => {
+  const app = await openWalletHarness({
+    sats: 10_000n,
+    overrideClient: (client) => ({
+      async getTransfers() {
+        const { transfers, offset } = await client.getTransfers();
+        const rolledBackTransfers = transfers
+          .filter(({ transferDirection }) => transferDirection === 'OUTGOING')
+          .map((send) => ({ ...send, id: 'first', status: 'TRANSFER_STATUS_RETURNED' }));
+        return { transfers: [...rolledBackTransfers, ...transfers], offset };
+      },
+    }),
+  });
+  await injectSendFault(app, 'response_lost');
+
+  const id = await app.sendPayment('cafe@example.com');
+  await app.settleWallet();
+
+  expect(app.findTransaction(id)?.status).toBe('completed');
 });

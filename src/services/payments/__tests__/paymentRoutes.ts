@@ -62,7 +62,7 @@ export async function readDebit(app: Harness) {
 
 export async function injectSendFault(
   app: Harness,
-  kind: 'refused' | 'unreachable' | 'response_lost',
+  kind: 'refused' | 'unreachable' | 'response_lost' | 'retry_rejected',
 ) {
   for (const operation of ['payLightningInvoice', 'transfer', 'transferTokens'] as const) {
     await app.injectFault({ kind, operation, count: 1 });

@@ -1,3 +1,4 @@
+import { runUntilSettled } from '../../../../test-support/faults/virtualTime';
 import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
@@ -120,4 +121,32 @@ test('keeps the payee, comment and success action of an LNURL payment', async ()
     memo: 'For lunch',
     successAction,
   });
+});
+
+test('expires a pending transaction whose refusal arrives after the timeout', async () => {
+  const { app, executeQuote } = await quoteInvoice();
+  await app.injectFault({ kind: 'slow', operation: 'payLightningInvoice', delayMs: 15_000 });
+  await app.injectFault({ kind: 'refused', operation: 'payLightningInvoice' });
+
+  const id = await runUntilSettled(executeQuote());
+  await app.settleWallet();
+
+  expect(app.findTransaction(id)?.status).toBe('expired');
+});
+
+test('records nothing when the SDK finds a Spark invoice invalid', async () => {
+  const app = await openWalletHarness({
+    sats: 10_000n,
+    overrideClient: (client) => ({
+      fulfillSparkInvoice(requests) {
+        jest.setSystemTime(Date.now() + 60_000);
+        return client.fulfillSparkInvoice(requests);
+      },
+    }),
+  });
+  const invoice = await app.control.createSparkInvoice({ asset: 'sats', expirySec: 30 });
+
+  await expect(app.sendPayment(invoice)).rejects.toMatchObject({ code: 'unpayable_invoice' });
+
+  expect(app.listStoredKeys('journal')).toEqual([]);
 });

@@ -53,6 +53,16 @@ describe.each(PAYMENT_ROUTES)('paying $route', ({ createPayee, request, debit })
     expect(await readDebit(app)).toEqual(debit);
   });
 
+  test("completes when operators reject the SDK's retry of a request that succeeded", async () => {
+    const app = await openWalletHarness(FUNDS);
+    await injectSendFault(app, 'retry_rejected');
+
+    const id = await app.sendPayment(await createPayee(app), request);
+    await app.settleWallet();
+
+    expect(app.findTransaction(id)?.status).toBe('completed');
+  });
+
   test('expires, and is never sent late, if the request did not arrive', async () => {
     const app = await openWalletHarness(FUNDS);
     await injectSendFault(app, 'unreachable');

@@ -61,3 +61,27 @@ test('leaves out what another device spent once no leaf swap can explain it', as
 
   expect(app.getSnapshot().balances?.bitcoin.amountMinor).toBe(6_000n);
 });
+
+/** Without an event stream, the real SDK keeps the leaves of a send locked until its next sync. */
+function keepSentLeavesLocked(client: SparkClient): Partial<SparkClient> {
+  let areLeavesLocked = false;
+  return {
+    experimental_syncWallet: async () => void (areLeavesLocked = false),
+    async payLightningInvoice(params) {
+      if (areLeavesLocked) throw new Error('Total target amount exceeds available balance');
+      areLeavesLocked = true;
+      return client.payLightningInvoice(params);
+    },
+  };
+}
+
+test('can spend the sats that a failed Lightning send has returned', async () => {
+  const app = await openWalletHarness({ sats: 10_000n, overrideClient: keepSentLeavesLocked });
+  await app.sendPayment(await app.control.createInvoice({ amountSats: 9_000n, outcome: 'fail' }));
+  await app.settleWallet();
+
+  const id = await app.sendPayment(await app.control.createInvoice({ amountSats: 9_000n }));
+  await app.settleWallet();
+
+  expect(app.findTransaction(id)?.status).toBe('completed');
+});

@@ -74,3 +74,16 @@ test('closes the SDK and takes no more requests', async () => {
   await expect(sendRequest()).rejects.toMatchObject({ code: 'network_unreachable' });
   expect(wallet.cleanup).toHaveBeenCalled();
 });
+
+test('replaces a connection that hangs, and closes it if it opens later', async () => {
+  const { sendRequest, initialize, wallet } = createConnection();
+  const lateWallet = { ...wallet, cleanup: jest.fn() };
+  initialize.mockReturnValueOnce(
+    new Promise((resolve) => setTimeout(resolve, 100_000, { wallet: lateWallet })),
+  );
+  await Promise.allSettled([sendRequest(), jest.advanceTimersByTimeAsync(90_000)]);
+
+  expect(await sendRequest()).toBe('reply');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(lateWallet.cleanup).toHaveBeenCalled();
+});

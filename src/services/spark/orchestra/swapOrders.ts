@@ -74,7 +74,25 @@ export class SwapOrders {
   }
 
   /** Returns `null` while Orchestra has seen no deposit for `quote`. */
-  async fetchOrderOfQuote({
+  async fetchOrderOfQuote(quote: SwapQuote): Promise<SwapOrder | null> {
+    const order = await this.fetchStatus(quote);
+    // The explorer can leave the fee and the output out, and then the quoted ones stand.
+    return (
+      order && {
+        ...order,
+        outputUnits: order.outputUnits || quote.outputUnits,
+        feeUsdbUnits: order.feeUsdbUnits || quote.feeUsdbUnits,
+      }
+    );
+  }
+
+  /** Returns `null` if `transferId` is no deposit of a swap between the kinds that Twofold makes. */
+  async fetchOrderOfDeposit(transferId: string): Promise<SwapOrder | null> {
+    const orders = await this.searchOrders(transferId);
+    return orders.find(({ depositTransferId }) => depositTransferId === transferId) ?? null;
+  }
+
+  private async fetchStatus({
     quoteId,
     readToken,
     destination,
@@ -91,12 +109,6 @@ export class SwapOrders {
       if (hasStatus(error, 401, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
       throw error;
     }
-  }
-
-  /** Returns `null` if `transferId` is no deposit of a swap between the kinds that Twofold makes. */
-  async fetchOrderOfDeposit(transferId: string): Promise<SwapOrder | null> {
-    const orders = await this.searchOrders(transferId);
-    return orders.find(({ depositTransferId }) => depositTransferId === transferId) ?? null;
   }
 
   private async searchOrders(id: string): Promise<SwapOrder[]> {
