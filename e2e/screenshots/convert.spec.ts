@@ -4,9 +4,8 @@ import { test } from '../support/fixtures';
 import { typeAmount } from '../support/keypad';
 
 test('convert', async ({ page, device, simulator }) => {
+  await page.clock.install();
   const { sparkAddress: wallet } = await device.launchUnlockedApp({ cashCents: 24_860n });
-  const startedAtMs = Date.now();
-  await page.clock.setFixedTime(startedAtMs);
   await openConvert(page);
   await captureScreen(page, 'convert/empty');
 
@@ -14,7 +13,7 @@ test('convert', async ({ page, device, simulator }) => {
   await page.getByLabel('Fee, $0.05').waitFor();
   await captureScreen(page, 'convert/quote');
 
-  await page.clock.setFixedTime(startedAtMs + 30_000);
+  await page.clock.fastForward(30_000);
   await page.getByText('That quote expired').waitFor();
   await captureScreen(page, 'convert/quote-expired');
 
@@ -35,7 +34,6 @@ test('convert', async ({ page, device, simulator }) => {
 
 test('convert long values', async ({ page, device }) => {
   await device.launchUnlockedApp({ sats: 2_100_000_000n, cashCents: 123_456_789n });
-  await page.clock.setFixedTime(Date.now());
   await openConvert(page, 'Bitcoin');
   await page.getByRole('button', { name: 'Max' }).click();
   await page

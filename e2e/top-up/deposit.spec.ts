@@ -79,3 +79,17 @@ test('a refund address from another network is refused until it is corrected', a
   await submitRefundAddress(` T${'abc'.repeat(11)} `);
   await expect(page.getByLabel('Send, 10.00 USDT')).toBeVisible();
 });
+
+test('a retry after a lost reply creates no second deposit', async ({ page, device }) => {
+  await device.launchUnlockedApp();
+  await page.route('**/deposits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await openDepositAmount(page);
+  await typeAmount(page, '10');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('alert')).toContainText('No money has moved');
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Send, 10.00 USDT').waitFor();
+
+  await expect(getRecentRows(page)).toHaveText([/USDT on Tron.*Pending/]);
+});

@@ -7,12 +7,9 @@ import {
   type ConversionQuote,
   type ConversionRequest,
 } from '../domain/payments/quote';
-import { hasErrorCode } from '../domain/walletError';
+import { SETTLING_RETRY_OPTIONS } from './settlingRetryOptions';
 import { useHasExpired } from './useCountdown';
 import { useWalletSnapshot } from './useWalletSnapshot';
-
-const SETTLING_RETRY_COUNT = 10;
-const SETTLING_RETRY_DELAY_MS = 1_000;
 
 export interface DisplayedQuote extends ConversionQuote {
   replacesExpiredQuote: boolean;
@@ -43,9 +40,7 @@ export function useConversionQuote(
     gcTime: 0,
     // A refetch on resume would change the figures without a notice.
     staleTime: Infinity,
-    retry: (failureCount, failure) =>
-      hasErrorCode(failure, 'balance_settling') && failureCount < SETTLING_RETRY_COUNT,
-    retryDelay: SETTLING_RETRY_DELAY_MS,
+    ...SETTLING_RETRY_OPTIONS,
   });
   const hasExpired = useHasExpired(data?.expiresAtMs);
   const expiredQuoteId = hasExpired ? data?.id : undefined;

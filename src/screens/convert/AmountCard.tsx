@@ -5,10 +5,10 @@ import { BalanceBadge } from '../../components/BalanceBadge';
 import { BalanceCard } from '../../components/BalanceCard';
 import { FittedAmount } from '../../components/FittedAmount';
 import { useTheme } from '../../components/ThemeProvider';
-import { useBreakpoints } from '../../components/useBreakpoints';
 import { radii, sizes, spacing } from '../../constants/theme';
 import type { MoneyParts } from '../../domain/money/formatMoney';
 import type { BalanceKind } from '../../domain/money/money';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface AmountCardProps {
   kind: BalanceKind;
@@ -24,10 +24,10 @@ interface AmountCardProps {
 /** One side of a conversion. On a short screen it is one line, which leaves room for the quote. */
 export function AmountCard({ amount, isMuted, children, ...card }: AmountCardProps): ReactNode {
   const { colors } = useTheme();
-  const { isShort } = useBreakpoints();
+  const isCompact = useIsCompactLayout();
   const content = (
     <View style={styles.row}>
-      {isShort && <BalanceBadge kind={card.kind} />}
+      {isCompact && <BalanceBadge kind={card.kind} />}
       <View style={styles.amount}>
         <FittedAmount
           value={amount?.value}
@@ -41,7 +41,7 @@ export function AmountCard({ amount, isMuted, children, ...card }: AmountCardPro
     </View>
   );
 
-  return isShort ? (
+  return isCompact ? (
     <View
       role="group"
       aria-label={card.title}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../components/ThemeProvider';
-import { useBreakpoints } from '../../components/useBreakpoints';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import { radii, spacing } from '../../constants/theme';
 import { formatMoneyParts } from '../../domain/money/formatMoney';
@@ -13,6 +12,7 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { AmountCard } from './AmountCard';
 import type { Conversion } from './useConversion';
 import type { ConversionForm } from './useConversionForm';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface ConversionCardsProps {
   form: ConversionForm;
@@ -26,7 +26,7 @@ export function ConversionCards({
   balanceText,
 }: ConversionCardsProps): ReactNode {
   const { colors } = useTheme();
-  const { isShort } = useBreakpoints();
+  const isCompact = useIsCompactLayout();
   const format = useMoneyFormat();
   const { quote, isQuoting, isExecuting } = conversion;
   const { from, amountMinor } = form.request;
@@ -62,27 +62,28 @@ export function ConversionCards({
           onPress={form.selectMax}
         />
       </AmountCard>
+      {!isCompact && (
+        <View style={[styles.directionRing, { backgroundColor: colors.background }]}>
+          {directionButton}
+        </View>
+      )}
       <AmountCard
         kind={to}
         title={`To ${BALANCE_NAMES[to]}`}
         amount={isQuoting ? undefined : output}
         isMuted={!quote}
       >
-        {isShort && directionButton}
+        {isCompact && directionButton}
       </AmountCard>
-      {!isShort && (
-        <View style={[styles.directionRing, { backgroundColor: colors.background }]}>
-          {directionButton}
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { justifyContent: 'center', gap: spacing.xs },
+  cards: { gap: spacing.xs },
   directionRing: {
-    position: 'absolute',
+    zIndex: 1,
+    marginVertical: -spacing.xl,
     alignSelf: 'center',
     padding: spacing.xs,
     borderRadius: radii.full,

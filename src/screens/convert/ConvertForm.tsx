@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Keypad } from '../../components/Keypad';
-import { useBreakpoints } from '../../components/useBreakpoints';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import { usePreferences } from '../../contexts/PreferencesContext';
 import { formatMoney } from '../../domain/money/formatMoney';
@@ -15,6 +14,7 @@ import { ConversionCards } from './ConversionCards';
 import { QuoteDetails } from './QuoteDetails';
 import { useConversion, type Conversion } from './useConversion';
 import { useConversionForm } from './useConversionForm';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 function ConfirmButton({ conversion }: { conversion: Conversion }): ReactNode {
   const { quote, problem, isExecuting, confirmQuote, retryQuote } = conversion;
@@ -31,7 +31,7 @@ function ConfirmButton({ conversion }: { conversion: Conversion }): ReactNode {
 
 export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): ReactNode {
   const format = useMoneyFormat();
-  const { isShort } = useBreakpoints();
+  const isCompact = useIsCompactLayout();
   const { isBalanceHidden } = usePreferences();
   const form = useConversionForm(initialSource);
   const conversion = useConversion(form.request);
@@ -45,14 +45,16 @@ export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): 
     if (request.amountMinor !== 0n) {
       return <QuoteDetails quote={quote} sourceBalance={sourceBalance} />;
     }
-    if (!isShort || !balanceText) return null;
+    if (!isCompact || !balanceText) return null;
     return <DetailRow size="small" label={BALANCE_NAMES[request.from]} value={balanceText} />;
   }
 
   return (
     <SheetPage
-      title={isShort ? `Convert to ${BALANCE_NAMES[getOtherBalanceKind(request.from)]}` : 'Convert'}
-      gap={isShort ? 'xs' : 'sm'}
+      title={
+        isCompact ? `Convert to ${BALANCE_NAMES[getOtherBalanceKind(request.from)]}` : 'Convert'
+      }
+      gap="xs"
       {...(isExecuting && { onBack: undefined, onClose: undefined })}
       footer={
         <>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Keypad } from '../../../components/Keypad';
 import { useBreakpoints } from '../../../components/useBreakpoints';
+import { sizes } from '../../../constants/theme';
 import type { AmountLimits } from '../../../domain/top-up/amountLimits';
 import { listPresetAmounts, type CardQuote } from '../../../domain/top-up/cardPurchase';
 import { useAmountEntry } from '../../../hooks/useAmountEntry';
@@ -61,11 +63,18 @@ export function CardAmountForm({ countryCode, limits }: CardAmountFormProps): Re
           ))}
         </ChipRow>
       )}
-      {errorMessage ? (
-        <KeypadError message={errorMessage} />
-      ) : (
-        <CardQuoteRows quote={amountCents === 0n ? ZERO_QUOTE : quote} />
-      )}
+      <View style={!isShort && styles.details}>
+        {errorMessage ? (
+          <KeypadError message={errorMessage} />
+        ) : (
+          <CardQuoteRows quote={amountCents === 0n ? ZERO_QUOTE : quote} />
+        )}
+      </View>
     </SheetPage>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the quote's two rows and divider, so that an error does not move the presets.
+  details: { minHeight: 2 * sizes.row + 1 },
+});

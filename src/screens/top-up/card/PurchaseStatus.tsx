@@ -24,13 +24,12 @@ const SUMMARIES: Record<Exclude<CardStage, 'credited'>, TopUpSummaryProps> = {
   processing: {
     status: 'pending',
     title: 'Processing',
-    message: 'This usually takes a few minutes. You can close this and follow it in History.',
+    message: 'This usually takes a few minutes. Follow it in History.',
   },
   delayed: {
     status: 'pending',
     title: 'Still processing; check later',
-    message:
-      "The card provider is taking longer than usual. Don't pay again: follow it in History.",
+    message: "It's taking longer than usual. Don't pay again: follow it in History.",
   },
   cancelled: {
     status: 'neutral',

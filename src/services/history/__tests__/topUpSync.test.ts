@@ -105,3 +105,13 @@ test('shows a delivery as a plain receipt while the backend is down', async () =
 
   expect(app.listTransactions()).toMatchObject([{ kind: 'receive', amountMinor: 750n }]);
 });
+
+test('keeps polling a purchase that was just cancelled', async () => {
+  const purchase = { ...PURCHASE, status: 'cancelled', createdAt: new Date().toISOString() };
+  const app = await openWalletWithTopUps([purchase]);
+
+  purchase.status = 'processing';
+  await app.advanceTime(5_000);
+
+  expect(app.listTransactions()).toMatchObject([{ status: 'pending' }]);
+});
