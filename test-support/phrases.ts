@@ -4,3 +4,6 @@ export const OTHER_PHRASE =
   'letter advice cage absurd amount doctor acoustic avoid letter advice cage above';
 
 export const BAD_CHECKSUM_PHRASE = PHRASE.replace('yellow', 'year');
+
+export const EIGHT_LETTER_PHRASE =
+  'abstract accident acoustic announce artefact attitude bachelor broccoli business category champion champion';

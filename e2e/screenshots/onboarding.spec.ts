@@ -1,11 +1,8 @@
-import { BAD_CHECKSUM_PHRASE } from '../../test-support/phrases';
+import { BAD_CHECKSUM_PHRASE, EIGHT_LETTER_PHRASE } from '../../test-support/phrases';
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createWallet, pastePhrase, pickBackupWords, restartLocked } from '../support/onboarding';
-
-const EIGHT_LETTER_PHRASE =
-  'abstract accident acoustic announce artefact attitude bachelor broccoli business category champion champion';
 
 test('create and back up', async ({ page, device }) => {
   await device.launchApp({ deviceState: { authenticationResult: 'no_screen_lock' } });
@@ -65,4 +62,21 @@ test('unreadable seed', async ({ page, device, simulator }) => {
   await page.getByRole('button', { name: 'I lost my phrase' }).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await captureScreen(page, 'onboarding/unlock-delete-unreadable');
+});
+
+test('later backup and the app switcher', async ({ page, device }) => {
+  await device.launchUnlockedApp({ phrase: EIGHT_LETTER_PHRASE, backedUp: false });
+  await device.updateState({ authenticationResult: 'cancelled' });
+  await page.getByText('Back up your wallet').click();
+  await captureScreen(page, 'onboarding/sheet-prompt');
+
+  await device.updateState({ authenticationResult: 'success' });
+  await page.getByRole('button', { name: 'Show phrase' }).click();
+  await captureScreen(page, 'onboarding/sheet-phrase');
+
+  await page.getByRole('button', { name: 'Next' }).click();
+  await captureScreen(page, 'onboarding/sheet-check');
+
+  await device.updateState({ appStatus: 'inactive' });
+  await captureScreen(page, 'onboarding/sheet-covered');
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useWalletSettings } from '../../contexts/SessionContext';
 import { BackupPage, type BackupStepProps } from './BackupPage';
 import { PhraseGrid } from './PhraseGrid';
@@ -13,6 +14,16 @@ interface PhraseStepProps extends BackupStepProps {
 
 export function PhraseStep({ words, onNext, ...pageProps }: PhraseStepProps): ReactNode {
   const { backedUp } = useWalletSettings();
+  // On a short phone the buttons scroll too, so that Next comes after all 12 words and the warning.
+  const { isShort } = useBreakpoints();
+  const buttons = backedUp ? (
+    <Button label="Done" onPress={pageProps.onFinish} />
+  ) : (
+    <>
+      <Button label="Next" onPress={onNext} />
+      <Button label="Skip for now" variant="quiet" onPress={pageProps.onFinish} />
+    </>
+  );
 
   return (
     <BackupPage
@@ -20,16 +31,7 @@ export function PhraseStep({ words, onNext, ...pageProps }: PhraseStepProps): Re
       stepNumber={1}
       title="Your recovery phrase"
       subtitle="Write these 12 words down in order. They restore your money on any phone."
-      footer={
-        backedUp ? (
-          <Button label="Done" onPress={pageProps.onFinish} />
-        ) : (
-          <>
-            <Button label="Next" onPress={onNext} />
-            <Button label="Skip for now" variant="quiet" onPress={pageProps.onFinish} />
-          </>
-        )
-      }
+      footer={isShort ? undefined : buttons}
     >
       <PhraseGrid
         words={words}
@@ -41,6 +43,7 @@ export function PhraseStep({ words, onNext, ...pageProps }: PhraseStepProps): Re
         lead="Don't take a screenshot."
         message="Anyone who sees these words can take your money."
       />
+      {isShort && buttons}
     </BackupPage>
   );
 }

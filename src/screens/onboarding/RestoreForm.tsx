@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { RecoveryPhraseError } from '../../domain/recovery-phrase/recoveryPhrase';
 import { suggestWords } from '../../domain/recovery-phrase/wordlist';
@@ -67,6 +68,9 @@ export function RestoreForm({
   onBack,
 }: RestoreFormProps): ReactNode {
   const { clipboard } = useDependencies().device;
+  // Above a short phone's keyboard, the full footer would cover the field being typed in.
+  const isCompact = useBreakpoints().isShort && entry.focusedIndex !== null && !entry.isValid;
+  const errorText = entry.error && describeError(entry.error);
 
   return (
     <Screen
@@ -76,9 +80,19 @@ export function RestoreForm({
       onBack={onBack}
       footer={
         <>
-          {entry.error ? <Banner variant="danger" {...describeError(entry.error)} /> : notice}
+          {errorText ? (
+            <Banner
+              variant="danger"
+              lead={errorText.lead}
+              message={isCompact ? undefined : errorText.message}
+            />
+          ) : (
+            notice
+          )}
           <WordSuggestions entry={entry} />
-          <Button label="Continue" disabled={!entry.isValid} busy={isBusy} onPress={onSubmit} />
+          {!isCompact && (
+            <Button label="Continue" disabled={!entry.isValid} busy={isBusy} onPress={onSubmit} />
+          )}
         </>
       }
     >

@@ -10,7 +10,7 @@ import type { LockedScreenProps } from '../../navigation/routes';
 // An app can open only its own page of the iOS settings, so the way there is described.
 const DIRECTIONS = Platform.select({
   ios: 'Open Settings, then Face ID & Passcode or Touch ID & Passcode.',
-  default: "Open your phone's Settings, then Security, then Screen lock.",
+  default: 'Open Settings, then Security, then Screen lock.',
 });
 
 export function ScreenLockScreen({ navigation }: LockedScreenProps<'ScreenLock'>): ReactNode {

@@ -20,7 +20,7 @@ const RISK_TEXTS = {
   },
   may_hold_money: {
     lead: 'This wallet may still hold money.',
-    message: 'Without its recovery phrase, that money and any pending payment are lost.',
+    message: 'Without its recovery phrase, that money is lost.',
   },
   pending_payment: {
     lead: 'A payment is still pending.',

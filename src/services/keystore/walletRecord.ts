@@ -1,27 +1,27 @@
-import { boolean, number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
 import type { RecordDefinition } from '../storage/recordFormat';
 
-const walletRecordSchema = object({
-  id: string().required(),
-  network: string().oneOf(['mainnet', 'regtest']).required(),
-  createdAt: string().required(),
-  backedUp: boolean().required(),
-  lockTimeoutSec: number().min(0).required(),
-  identityPublicKey: string().required(),
-  apiPublicKey: string().required(),
+const walletRecordSchema = v.object({
+  id: v.string(),
+  network: v.picklist(['mainnet', 'regtest']),
+  createdAt: v.string(),
+  backedUp: v.boolean(),
+  lockTimeoutSec: v.number(),
+  identityPublicKey: v.string(),
+  apiPublicKey: v.string(),
   /** Names the secure storage item that holds the key of `encryptedSeed`. */
-  passkeyCredentialId: string().required(),
-  encryptedSeed: string().required(),
+  passkeyCredentialId: v.string(),
+  encryptedSeed: v.string(),
 });
 
 /** One secure storage item, so that replacing a wallet is a single write. */
-export type WalletRecord = InferType<typeof walletRecordSchema>;
+export type WalletRecord = v.InferOutput<typeof walletRecordSchema>;
 
 export type WalletSettings = Pick<WalletRecord, 'backedUp' | 'lockTimeoutSec'>;
 
 export function parseWalletRecord(data: unknown): WalletRecord {
-  return walletRecordSchema.validateSync(data);
+  return v.parse(walletRecordSchema, data);
 }
 
 /**
@@ -30,5 +30,5 @@ export function parseWalletRecord(data: unknown): WalletRecord {
  */
 export const WALLET_ID_RECORD: RecordDefinition<string> = {
   name: 'walletId',
-  parse: (data) => string().required().validateSync(data),
+  parse: (data) => v.parse(v.string(), data),
 };

@@ -1,5 +1,7 @@
-import { boolean, object, string } from 'yup';
+import * as v from 'valibot';
 
+import { bigintSchema } from '../../domain/money/moneySchemas';
+import type { BitcoinUnit } from '../../domain/money/units';
 import { createObservableStore } from '../device/observableStore';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { RecordDefinition } from '../storage/recordFormat';
@@ -7,7 +9,7 @@ import { RecordStore } from '../storage/recordStore';
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
-  bitcoinUnit: 'sats' | 'btc';
+  bitcoinUnit: BitcoinUnit;
   /** ISO 4217. */
   estimateCurrency: string;
   isBalanceHidden: boolean;
@@ -23,20 +25,17 @@ const DEFAULT_PREFERENCES: Preferences = {
   paymentAuthThresholdCents: 10_000n,
 };
 
-function parsePreferences(data: unknown): Preferences {
-  const { paymentAuthThresholdCents: threshold, ...fields } = object({
-    appearance: string().oneOf(['system', 'light', 'dark']).required(),
-    bitcoinUnit: string().oneOf(['sats', 'btc']).required(),
-    estimateCurrency: string().length(3).required(),
-    isBalanceHidden: boolean().required(),
-    paymentAuthThresholdCents: string().matches(/^\d+$/).nullable().defined(),
-  }).validateSync(data);
-  return { ...fields, paymentAuthThresholdCents: threshold === null ? null : BigInt(threshold) };
-}
+const preferencesSchema = v.object({
+  appearance: v.picklist(['system', 'light', 'dark']),
+  bitcoinUnit: v.picklist(['sats', 'btc']),
+  estimateCurrency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
+  isBalanceHidden: v.boolean(),
+  paymentAuthThresholdCents: v.nullable(bigintSchema),
+});
 
 const PREFERENCES_RECORD: RecordDefinition<Preferences> = {
   name: 'preferences',
-  parse: parsePreferences,
+  parse: (data) => v.parse(preferencesSchema, data),
 };
 
 export class PreferencesStore {
@@ -52,7 +51,7 @@ export class PreferencesStore {
 
   /** Unreadable preferences give the defaults, so that they never keep the wallet from opening. */
   async load(): Promise<void> {
-    const stored = await this.records.readCache(PREFERENCES_RECORD).catch(() => undefined);
+    const stored = await this.records.readCache(PREFERENCES_RECORD);
     this.preferences.setValue(stored ?? DEFAULT_PREFERENCES);
   }
 
