@@ -45,12 +45,16 @@ test('findClippedText reports only text that a user cannot reach', async ({ page
     <p style="margin-left: 360px; white-space: nowrap">leaves the viewport</p>
     <p style="${box}; text-overflow: ellipsis">has an ellipsis</p>
     <p style="${box}; overflow-x: auto">scrolls horizontally</p>
-    <div style="${box}"><p style="transform: translateX(40px)">next page</p></div>
+    <div style="${box}"><p style="transform: translateX(40px)">swiped row</p></div>
+    <div data-testid="card-pager" style="${box}">
+      <div style="margin-left: 400px; width: 80px"><p>next page</p><p>wider than its page</p></div>
+    </div>
   `);
 
   expect(await page.evaluate(findClippedText)).toEqual([
     'clipped horizontally',
     'clipped vertically',
     'leaves the viewport',
+    'wider than its page',
   ]);
 });

@@ -4,6 +4,7 @@
  */
 export function findClippedText(): string[] {
   const TOLERANCE_PX = 1.5;
+  const PAGER_PAGE_SELECTOR = '[data-testid=card-pager] > * > *';
   const AXES = [
     { start: 'left', end: 'right', overflow: 'overflowX', translation: 'e' },
     { start: 'top', end: 'bottom', overflow: 'overflowY', translation: 'f' },
@@ -40,7 +41,9 @@ export function findClippedText(): string[] {
         if (!hasEllipsis) return true;
         word = element.getBoundingClientRect();
       }
-      // A pager or a swiped row moves its content out of view on purpose.
+      // A pager's other page is a swipe away, so its text need only stay inside that page.
+      if (element.matches(PAGER_PAGE_SELECTOR)) return isOutside(word, element, axis);
+      // A swiped row moves its content out of view on purpose.
       if (Math.abs(new DOMMatrix(style.transform)[axis.translation]) > TOLERANCE_PX) return false;
     }
     return axis.start === 'left' && isOutside(word, document.documentElement, axis);
