@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { useCancelInterruptedCheckout } from '../hooks/useCardPurchase';
+import { useLightningAddress } from '../hooks/useLightningAddress';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { NavigationRoot } from './NavigationRoot';
 import type { WalletParamList } from './routes';
@@ -26,6 +27,8 @@ const SHEET_OPTIONS = Platform.select<NativeStackNavigationOptions>({
 
 export function WalletNavigator(): ReactNode {
   useWalletSync();
+  // After a restore, this stores the address, so that a payment to oneself is recognised.
+  useLightningAddress();
   useCancelInterruptedCheckout();
   return (
     <NavigationRoot>

@@ -40,7 +40,7 @@ export function RestoreScreen({ navigation }: LockedScreenProps<'Restore'>): Rea
         <DeleteConfirmation
           Page={Screen}
           title="Replace wallet?"
-          reason="That phrase belongs to a different wallet."
+          reason="That is another wallet's phrase."
           risks={[replacementRisk]}
           notice={<SessionFailureBanner failure={replacement.failure} />}
           confirmLabel="Replace wallet"

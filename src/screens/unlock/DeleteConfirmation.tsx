@@ -6,6 +6,7 @@ import type { Screen } from '../../components/Screen';
 import type { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { TextSpan } from '../../components/TextSpan';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -25,6 +26,10 @@ const RISK_TEXTS = {
   pending_payment: {
     lead: 'A payment is still pending.',
     message: "Deleting the wallet won't stop it. Wait until it finishes.",
+  },
+  has_address: {
+    lead: 'Its Lightning address stays active.',
+    message: 'Payments to it will still go to this wallet, and no other wallet can claim the name.',
   },
 };
 
@@ -76,8 +81,8 @@ export function DeleteConfirmation({
         </>
       }
     >
-      {reason !== undefined && <Text>{reason}</Text>}
       <Text variant="caption" color="textMuted">
+        {reason !== undefined && <TextSpan weight="bold" color="text">{`${reason} `}</TextSpan>}
         This erases the wallet on this phone, with its Favourites and notes. Only its recovery
         phrase can bring the money back.
       </Text>
