@@ -54,7 +54,7 @@ export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): 
       title={
         isCompact ? `Convert to ${BALANCE_NAMES[getOtherBalanceKind(request.from)]}` : 'Convert'
       }
-      gap="xs"
+      gap={isCompact ? 'sm' : 'md'}
       {...(isExecuting && { onBack: undefined, onClose: undefined })}
       footer={
         <>

@@ -2,15 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DetailRow } from '../../components/DetailRow';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatFiat } from '../../domain/money/formatMoney';
 import type { Money } from '../../domain/money/money';
 import type { DisplayedQuote } from '../../hooks/useConversionQuote';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { CountdownRow } from '../shared/CountdownRow';
-
-const EXPIRY_NOTICE = 'That quote expired. Check the new one.';
+import { QuoteNotice } from './QuoteNotice';
 
 interface QuoteDetailsProps {
   /** `undefined` renders placeholders. */
@@ -24,7 +21,6 @@ export function QuoteDetails({ quote, sourceBalance }: QuoteDetailsProps): React
   const expiryLabel = isReplacement ? 'New quote expires in' : 'Quote expires in';
   // A balance is shown rounded down and a debit rounded up, so Max can read one cent higher.
   const hasSubCentRemainder = quote && sourceBalance && quote.inMinor > sourceBalance.amountMinor;
-  useAnnouncement(isReplacement ? EXPIRY_NOTICE : undefined);
 
   return (
     <View>
@@ -44,14 +40,10 @@ export function QuoteDetails({ quote, sourceBalance }: QuoteDetailsProps): React
         <DetailRow size="small" label={expiryLabel} value={undefined} />
       )}
       {isReplacement && (
-        <Text variant="caption" weight="bold" color="warning" align="center">
-          {EXPIRY_NOTICE}
-        </Text>
+        <QuoteNotice variant="warning" message="That quote expired. Check the new one." />
       )}
-      {hasSubCentRemainder && (
-        <Text variant="caption" color="textMuted" align="center">
-          Max includes a fraction of a cent.
-        </Text>
+      {hasSubCentRemainder && !isReplacement && (
+        <QuoteNotice variant="neutral" message="Max includes a fraction of a cent." />
       )}
     </View>
   );

@@ -75,6 +75,17 @@ test('names the maximum and asks for no quote above it', async () => {
   expect(backend.requests.map(({ route }) => route)).not.toContain('POST /card/quote');
 });
 
+test("names the server's limits when they have changed", async () => {
+  const limits = { minFiat: '30.00', maxFiat: '500.00' };
+  await openCardTopUp({
+    'POST /card/quote': buildErrorResponse(422, 'amount_out_of_range', limits),
+  });
+
+  await pressControl('$20');
+
+  await expectText('The limits have changed. Enter $30.00 to $500.00.');
+});
+
 test('an edited amount cannot continue until it has its own quote', async () => {
   await quotePurchase();
 

@@ -28,7 +28,7 @@ export function useCardOrder(order: CardOrder, limits: AmountLimits): CardOrderS
   function describeError(): string | undefined {
     if (violation) return describeLimitViolation(violation, formatDollars);
     const error = creation.error ?? quoteQuery.error;
-    return error ? describeTopUpError(error) : undefined;
+    return error ? describeTopUpError(error, formatDollars) : undefined;
   }
 
   return {

@@ -6,7 +6,6 @@ import { DetailRow } from '../../../components/DetailRow';
 import { Group } from '../../../components/Group';
 import { GroupedAddress } from '../../../components/GroupedAddress';
 import { QrCode } from '../../../components/QrCode';
-import { Text } from '../../../components/Text';
 import type { ChainDeposit } from '../../../domain/top-up/chainDeposit';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { CopyShareRow } from '../../shared/CopyShareRow';
@@ -42,9 +41,6 @@ export function DepositInstructions({ deposit }: { deposit: ChainDeposit }): Rea
         <DetailRow label="You get" value={`≈ ${formatDollars(deposit.creditCents)}`} />
         <CountdownRow label="Expires in" expiresAtMs={deposit.expiresAtMs} />
       </Group>
-      <Text variant="caption" color="textMuted" align="center">
-        Less than {formatTokens(deposit.minCents, token)} is not credited.
-      </Text>
     </>
   );
 }

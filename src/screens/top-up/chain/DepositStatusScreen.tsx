@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Text } from '../../../components/Text';
 import {
   formatDepositSource,
   getDepositStage,
@@ -12,6 +13,7 @@ import { SheetPage } from '../../shared/SheetPage';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { ResultActions } from '../ResultActions';
 import { StaleStatusBanner } from '../StaleStatusBanner';
+import { useTopUpFormat } from '../useTopUpFormat';
 import { DepositInstructions } from './DepositInstructions';
 import { DepositOutcome } from './DepositOutcome';
 import { DepositProgress } from './DepositProgress';
@@ -24,12 +26,24 @@ interface DepositPageProps {
 }
 
 function DepositPage({ deposit, banner }: DepositPageProps): ReactNode {
+  const { formatTokens } = useTopUpFormat();
   const stage = useClockValue((nowMs) => getDepositStage(deposit, nowMs), CLOCK_INTERVAL_MS);
   const title = formatDepositSource(deposit);
 
   if (stage === 'awaiting') {
     return (
-      <SheetPage title={title} gap="md" footer={<DepositProgress stage={stage} />}>
+      <SheetPage
+        title={title}
+        gap="md"
+        footer={
+          <>
+            <Text variant="caption" color="textMuted" align="center">
+              Less than {formatTokens(deposit.minCents, deposit.token)} is not credited.
+            </Text>
+            <DepositProgress stage={stage} />
+          </>
+        }
+      >
         {banner}
         <DepositInstructions deposit={deposit} />
       </SheetPage>

@@ -33,13 +33,12 @@ export function useDepositOrder(
   useAwaitCreation(creation, ({ id }) => resetFlow('DepositStatus', { id }));
 
   function describeError(): string | undefined {
-    if (isEntered && violation) {
-      return describeLimitViolation(violation, (limitCents) => formatTokens(limitCents, token));
-    }
+    const formatAmount = (limitCents: bigint): string => formatTokens(limitCents, token);
+    if (isEntered && violation) return describeLimitViolation(violation, formatAmount);
     if (!creation.error) return undefined;
     return isRefundAddressError(creation.error)
       ? `That refund address isn't on ${chainName}. Change or remove it.`
-      : describeTopUpError(creation.error);
+      : describeTopUpError(creation.error, formatAmount);
   }
 
   return {
