@@ -32,7 +32,7 @@ test('saved Favourites', async ({ page, device, simulator }) => {
 
   await getButton(page, 'Back').click();
   await getButton(page, /treasurer/).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(getButton(page, /Use Bitcoin instead/)).toBeVisible();
   await captureScreen(page, 'favourites/confirm-long');
 });
 

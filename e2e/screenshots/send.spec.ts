@@ -124,6 +124,17 @@ test('Confirm while loading, with a fallback, and offline', async ({ page, devic
   await captureScreen(page, 'send/confirm-offline');
 });
 
+test('a Spark address', async ({ page, device, simulator }) => {
+  await device.launchUnlockedApp({ sats: 2_100_000_000n });
+  await scanCode(device, await simulator.createSparkAddress());
+  await typeAmount(page, '21000');
+  await captureScreen(page, 'send/long-amount-spark');
+
+  await getButton(page, 'Review').click();
+  await expect(getButton(page, 'Pay 21,000 sats')).toBeEnabled();
+  await captureScreen(page, 'send/long-confirm-spark');
+});
+
 test('long values', async ({ page, device, simulator }) => {
   await device.launchUnlockedApp({ sats: 4_200_000_000n });
   const memo = 'Deposit and first month for the flat on Extraordinarily Long Street. '.repeat(4);

@@ -3,11 +3,8 @@ import { useId } from 'react';
 
 import { useWalletServices } from '../contexts/WalletServicesContext';
 import type { PaymentQuote, PaymentRequest } from '../domain/payments/quote';
-import { hasErrorCode } from '../domain/walletError';
+import { SETTLING_RETRY_OPTIONS } from './settlingRetryOptions';
 import { useIsTyping } from './useIsTyping';
-
-const SETTLING_RETRY_LIMIT = 15;
-const SETTLING_RETRY_DELAY_MS = 1_000;
 
 export interface PaymentQuoteState {
   /** Unset while a quote is being fetched, so it always belongs to the current request. */
@@ -39,9 +36,7 @@ export function usePaymentQuote(request: PaymentRequest, isPaused: boolean): Pay
     gcTime: 0,
     staleTime: getLifetimeMs,
     refetchInterval: getLifetimeMs,
-    retry: (failureCount, failure) =>
-      hasErrorCode(failure, 'balance_settling') && failureCount < SETTLING_RETRY_LIMIT,
-    retryDelay: SETTLING_RETRY_DELAY_MS,
+    ...SETTLING_RETRY_OPTIONS,
   });
   return {
     quote: isFetching || error ? undefined : data,

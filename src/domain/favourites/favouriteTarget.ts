@@ -1,5 +1,5 @@
+import { shortenCounterparty } from '../history/transactionTitle';
 import { findPaymentCode } from '../payment-input/findPaymentCode';
-import { abbreviateCode } from '../text/abbreviateCode';
 import { MAX_FAVOURITE_NAME_LENGTH } from './favourite';
 
 /** Returns the address or domain by which the user knows `target`. */
@@ -7,8 +7,7 @@ export function formatTargetLabel(target: string): string {
   const code = findPaymentCode(target);
   if (!code.ok) return target;
   const { input } = code.value;
-  if (input.kind === 'lightning_address') return input.address;
-  return input.kind === 'lnurl' ? new URL(input.url).hostname : abbreviateCode(target);
+  return input.kind === 'lnurl' ? new URL(input.url).hostname : shortenCounterparty(target);
 }
 
 /** A long label keeps its end, so that it cannot be cut down to another domain. */

@@ -9,6 +9,7 @@ import { Keypad } from '../../components/Keypad';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { spacing } from '../../constants/theme';
+import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
 import { AmountLimits } from './AmountLimits';
@@ -27,7 +28,7 @@ interface AmountStepProps {
 export function AmountStep({ payment, onReview }: AmountStepProps): ReactNode {
   const { payee, draft, balance, isBlocked } = payment;
   const { isShort } = useBreakpoints();
-  const { address } = describePayee(payee);
+  const address = shortenCounterparty(describePayee(payee).address);
   const isMax = draft.request.amount === 'max';
   const hasAmount = isMax || draft.entry.amount.amountMinor > 0n;
 

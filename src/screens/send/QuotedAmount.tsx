@@ -10,12 +10,13 @@ import type { Payment } from './usePayment';
 
 /** The amount in the paying balance's unit, above what the payee receives or else an estimate. */
 export function QuotedAmount({ payment }: { payment: Payment }): ReactNode {
-  const { draft, quote, amounts, balance, isBlocked } = payment;
+  const { payee, draft, quote, amounts, balance, isBlocked } = payment;
   const format = useMoneyFormat();
   const { tick, isStale } = usePrice();
-  const requested = draft.request.amount;
+  const isMax = draft.request.amount === 'max';
+  const requested = payee.fixedAmount ?? draft.entry.amount;
   // An amount in the other unit waits for its quote, so that the figure does not change unit.
-  const canShowRequested = requested !== 'max' && (requested.kind === balance || isBlocked);
+  const canShowRequested = isBlocked || (!isMax && requested.kind === balance);
   const amount = amounts?.amount ?? (canShowRequested ? requested : undefined);
 
   function formatOtherUnit(): string {

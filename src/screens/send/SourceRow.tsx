@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { BalanceBadge } from '../../components/BalanceBadge';
 import { ChoiceMenu } from '../../components/ChoiceMenu';
 import { DetailRow } from '../../components/DetailRow';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import { usePreferences } from '../../contexts/PreferencesContext';
 import { formatMoney } from '../../domain/money/formatMoney';
@@ -23,6 +24,7 @@ export function SourceRow({ payment, showsFunds = false }: SourceRowProps): Reac
   const balances = useWalletSnapshot('balances');
   const { isBalanceHidden } = usePreferences();
   const format = useMoneyFormat();
+  const { isNarrow } = useBreakpoints();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const restriction =
     payee.destination.kind === 'bolt11'
@@ -49,7 +51,7 @@ export function SourceRow({ payment, showsFunds = false }: SourceRowProps): Reac
       <DetailRow
         label="From"
         value={(showsFunds ? formatFunds(balance) : undefined) ?? BALANCE_NAMES[balance]}
-        badge={<BalanceBadge kind={balance} />}
+        badge={!(showsFunds && isNarrow) && <BalanceBadge kind={balance} />}
         onPress={isPaying ? undefined : () => setIsMenuOpen(true)}
       />
       <ChoiceMenu

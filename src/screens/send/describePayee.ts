@@ -1,11 +1,17 @@
 import type { Payee } from '../../domain/payments/payee';
-import { abbreviateCode } from '../../domain/text/abbreviateCode';
+
+const INVOICE_PREFIX_LENGTH = 12;
+const INVOICE_SUFFIX_LENGTH = 8;
 
 export interface PayeeDescription {
   /** Chosen by the user or by Twofold. A memo never is a name, because the payee writes it. */
   name: string;
-  /** Where the money goes: an address, a domain or the ends of a code. */
+  /** Where the money goes: an address, a domain or the ends of an invoice. */
   address: string;
+}
+
+function shortenInvoice(encoded: string): string {
+  return `${encoded.slice(0, INVOICE_PREFIX_LENGTH)}…${encoded.slice(-INVOICE_SUFFIX_LENGTH)}`;
 }
 
 export function describePayee(
@@ -14,13 +20,13 @@ export function describePayee(
 ): PayeeDescription {
   switch (destination.kind) {
     case 'bolt11':
-      return { name: 'Lightning invoice', address: abbreviateCode(destination.invoice.encoded) };
+      return { name: 'Lightning invoice', address: shortenInvoice(destination.invoice.encoded) };
     case 'spark_invoice':
-      return { name: 'Spark invoice', address: abbreviateCode(destination.invoice.encoded) };
+      return { name: 'Spark invoice', address: shortenInvoice(destination.invoice.encoded) };
     case 'spark_address':
       return {
         name: favouriteName ?? 'Spark address',
-        address: abbreviateCode(destination.address),
+        address: destination.address,
       };
     case 'lnurl': {
       const address = details.counterparty ?? destination.request.domain;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { DetailRow } from '../../components/DetailRow';
 import { sanitizeText } from '../../domain/text/sanitizeText';
 
-const PREVIEW_LENGTH = 60;
+const PREVIEW_LENGTH = 40;
 
 /** The payee's own words. A long memo starts collapsed, so that it cannot push the total away. */
 export function MemoRow({ memo }: { memo: string }): ReactNode {

@@ -5,7 +5,7 @@ import { formatTargetLabel, suggestFavouriteName } from '../favouriteTarget';
 test.each([
   ['a Lightning address', 'mum@example.com', /^mum@example\.com$/],
   ['an LNURL', encodeLnurl('https://pay.example.com/tips?id=1'), /^pay\.example\.com$/],
-  ['a Spark address', DEMO_SPARK_ADDRESS, /^sparkrt1\w{4}…\w{8}$/],
+  ['a Spark address', DEMO_SPARK_ADDRESS, /^sparkrt1\w{4}…\w{4}$/],
   ['text that no longer parses', 'unknown', /^unknown$/],
 ])('labels %s', (_name, target, expectedLabel) => {
   expect(formatTargetLabel(target)).toMatch(expectedLabel);

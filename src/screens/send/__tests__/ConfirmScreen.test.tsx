@@ -65,6 +65,29 @@ test('Send max takes the Lightning fee out of the whole balance', async () => {
   expect((await wallet.getBalances()).sats).toBe(0n);
 });
 
+test('Send max from a balance below the fee says so', async () => {
+  const { device } = await renderUnlockedApp({ sats: 2n });
+  await openConfirm(device, 'mum@example.com');
+
+  await pressControl('Send max');
+
+  await expectText(/doesn't cover the amount and its fee/);
+  expect(screen.getByTestId('payment-amount')).toHaveTextContent('0 sats');
+});
+
+test('a Spark invoice in dollars can be paid only from Digital Cash', async () => {
+  const { device, simulator } = await renderUnlockedApp({ cashCents: 2_000n, sats: 10_000n });
+  await openConfirm(
+    device,
+    await simulator.createSparkInvoice({ asset: 'usdb', amount: 3_000_000n }),
+  );
+  await expectEnabled('Pay $3.00');
+
+  await pressControl('From, Digital Cash');
+
+  expect(screen.getByLabelText("Bitcoin, This invoice doesn't accept it")).toBeDisabled();
+});
+
 test('the quote of an earlier amount cannot be paid', async () => {
   const { device } = await renderUnlockedApp({ sats: 5_000n });
   await openConfirm(device, 'mum@example.com');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import type { InvoiceOptions } from '../../../../dev/simulator/ledger/invoices';
+import { installBackButton } from '../../../../test-support/backButton';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import {
   expectText,
@@ -29,6 +29,8 @@ function advanceClock(offsetMs: number) {
   const getRealTime = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
 }
+
+const pressBack = installBackButton();
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -67,14 +69,12 @@ test('sats without a price are not paid when the passkey fails', async () => {
 });
 
 test('the sheet cannot be dismissed while paying', async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const { device, payButton } = await confirmInvoice(LARGE_INVOICE);
   await device.updateState({ authenticationResult: null });
   fireEvent.press(payButton);
   await waitFor(() => expect(payButton).toBeBusy());
 
-  const [, handleBack] = addBackListener.mock.lastCall!;
-  act(() => void handleBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+  pressBack();
 
   expect(screen.queryByLabelText('Close')).toBeNull();
   await device.updateState({ authenticationResult: 'success' });
@@ -184,6 +184,16 @@ test('a failed payment is retried through Confirm', async () => {
 
   await expectText('Paid 1,000 sats');
   expect((await wallet.getBalances()).sats).toBe(498_995n);
+});
+
+test('a failed payment from Digital Cash is offered again once it is refunded', async () => {
+  const { device, simulator, wallet } = await renderUnlockedApp({ cashCents: 2_000n });
+  await openConfirm(device, await simulator.createInvoice({ amountSats: 7_692n, outcome: 'fail' }));
+
+  await pressControl('Pay $5.01');
+
+  await expectText('Try again');
+  expect((await wallet.getBalances()).cashCents).toBe(2_000n);
 });
 
 test('a paid invoice is rejected when it is scanned again', async () => {
