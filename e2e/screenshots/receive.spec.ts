@@ -1,21 +1,16 @@
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { holdWalletNetwork } from '../support/home';
 import { typeAmount } from '../support/keypad';
-import {
-  createInvoice,
-  openReceive,
-  openRequestAmount,
-  readInvoice,
-  registerAddress,
-} from '../support/receive';
+import { openReceive, openRequestAmount, readInvoice, registerAddress } from '../support/receive';
 
 test('claiming an address', async ({ page, device, simulator }) => {
   const nameField = page.getByLabel('Choose a name');
   await registerAddress(await createTestWallet(simulator), 'robin');
   await device.launchUnlockedApp();
   await openReceive(page);
-  await expect(page.getByText('Get paid by name')).toBeVisible();
+  await expect(page.getByText('Be paid by name')).toBeVisible();
   await captureScreen(page, 'receive/unclaimed');
 
   await page.getByRole('button', { name: 'Claim address' }).click();
@@ -66,7 +61,13 @@ test('requesting an amount', async ({ page, device, simulator }) => {
   await captureScreen(page, 'receive/request');
 
   await page.getByRole('textbox', { name: 'Note' }).fill('Dinner split');
-  const invoice = await createInvoice(page);
+  const releaseRequests = await holdWalletNetwork(page);
+  await page.getByRole('button', { name: 'Create invoice' }).click();
+  await expect(page.getByLabel('Creating invoice')).toBeVisible();
+  await captureScreen(page, 'receive/invoice-loading');
+
+  releaseRequests();
+  const invoice = await readInvoice(page);
   await captureScreen(page, 'receive/invoice');
 
   await simulator.payInvoice({ invoice });

@@ -1,8 +1,9 @@
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/home';
 import { registerAddress } from '../support/receive';
-import { openSetting, openSettings } from '../support/settings';
+import { openSetting } from '../support/settings';
 
 const PAGES = [
   { name: 'lock-timeout', label: 'Lock after', expectedText: '1 hour' },
@@ -15,7 +16,7 @@ test('Settings and its pages', async ({ page, device, simulator }) => {
   const wallet = await createTestWallet(simulator);
   await registerAddress(wallet, 'alex.moreno');
   await device.launchApp({ storage: wallet.storage });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('alex.moreno')).toBeVisible();
   await captureScreen(page, 'settings/settings');
 
@@ -38,7 +39,7 @@ test('warnings, offline, and the longest name', async ({ page, device, simulator
   await registerAddress(wallet, 'the.longest_name.that_fits.67890');
   await device.launchApp({ storage: wallet.storage });
   await expect(page.getByTestId('cash-balance')).toHaveText('$5.00');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('the.longest_name')).toBeVisible();
   await captureScreen(page, 'settings/settings-long');
 

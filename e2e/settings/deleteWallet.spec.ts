@@ -2,9 +2,11 @@ import type { Page, Route } from '@playwright/test';
 
 import { createEmptyStorage, createTestWallet } from '../../test-support/testWallet';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/home';
 import { createWallet } from '../support/onboarding';
 import { generateUsername, registerAddress } from '../support/receive';
-import { openSetting, openSettings } from '../support/settings';
+import { pressPay, scanCode } from '../support/send';
+import { openSetting } from '../support/settings';
 
 /** Holds back the next request to `urlPattern`, and resolves once the app has made it. */
 async function holdNextRequest(page: Page, urlPattern: string, trigger: () => Promise<void>) {
@@ -40,8 +42,8 @@ test('warns of money and a missing backup, and needs the typed word', async ({ p
 test('warns of a pending payment', async ({ page, device, simulator }) => {
   await device.launchUnlockedApp({ sats: 5_000n });
   const invoice = await simulator.createInvoice({ amountSats: 1_000n, outcome: 'hold' });
-  await device.updateState({ incomingUrl: `lightning:${invoice}` });
-  await page.getByRole('button', { name: /^Pay\b/ }).click();
+  await scanCode(device, invoice);
+  await pressPay(page);
   await expect.poll(() => simulator.getInvoice({ invoice })).toMatchObject({ attemptCount: 1 });
   await device.restartApp();
 
@@ -99,7 +101,7 @@ test('late replies for a deleted wallet reach neither storage nor the next walle
   await expect(page.getByText('No payments yet')).toBeVisible();
   await expect(page.getByTestId('cash-balance')).toHaveText('$0.00');
   await expect(page.getByTestId('bitcoin-balance')).toHaveText('0 sats');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Address, Not claimed' })).toBeVisible();
   const { secureItems, records } = await device.readStorage();
   const storedText = [...secureItems, ...records].join();

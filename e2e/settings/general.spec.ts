@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/home';
 import { generateUsername } from '../support/receive';
-import { openSetting, openSettings } from '../support/settings';
+import { launchWithFavourites } from '../support/send';
+import { openSetting } from '../support/settings';
 
 test('the bitcoin unit applies to Home and is remembered', async ({ page, device }) => {
   await device.launchUnlockedApp({ sats: 21_000n });
@@ -43,7 +45,7 @@ test('Retry loads the currencies after a failure', async ({ page, device }) => {
 test('the appearance overrides the system and is remembered', async ({ page, device }) => {
   const heading = page.getByRole('heading', { name: 'Settings' });
   await device.launchUnlockedApp();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(heading).toHaveCSS('color', 'rgb(0, 0, 0)');
 
   await openSetting(page, 'Appearance, System');
@@ -51,7 +53,7 @@ test('the appearance overrides the system and is remembered', async ({ page, dev
   await expect(heading).toHaveCSS('color', 'rgb(255, 255, 255)');
 
   await device.restartApp();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(heading).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
 
@@ -66,6 +68,16 @@ test('an address claimed from Settings appears in its row', async ({ page, devic
   await page.getByRole('button', { name: 'Close' }).click();
 
   await expect(page.getByRole('button', { name: `Address, ${username}` })).toBeVisible();
+});
+
+test('the Favourites row counts them and opens their list', async ({ page, device, simulator }) => {
+  await launchWithFavourites(device, simulator, [
+    { name: 'Mum', target: 'mum@example.com', lastAmountMinor: 2_500n },
+  ]);
+
+  await openSetting(page, 'Favourites, 1');
+
+  await expect(page.getByText('mum@example.com')).toBeVisible();
 });
 
 test('About gives the version, the risks and the configured server', async ({ page, device }) => {

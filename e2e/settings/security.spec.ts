@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/home';
 import { pickBackupWords, readPhraseWords } from '../support/onboarding';
-import { openSetting, openSettings } from '../support/settings';
+import { pressPay, scanCode } from '../support/send';
+import { openSetting } from '../support/settings';
 
 async function chooseThreshold(page: Page, name: string) {
   await openSetting(page, 'Confirm payments');
@@ -41,7 +43,7 @@ test('the lock timeout applies at once and is remembered', async ({ page, device
 
   await device.updateState({ authenticationResult: 'success' });
   await device.restartApp();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Lock after, 1 minute' })).toBeVisible();
 });
 
@@ -73,9 +75,10 @@ for (const { threshold, amountSats, promptCount } of [
     await expect(page.getByRole('radio', { name: threshold })).toBeChecked();
     await device.restartApp();
     await device.waitForHome();
+    await device.updateState({ authenticationPrompts: [] });
 
-    await device.updateState({ authenticationPrompts: [], incomingUrl: `lightning:${invoice}` });
-    await page.getByRole('button', { name: /^Pay\b/ }).click();
+    await scanCode(device, invoice);
+    await pressPay(page);
 
     await expect
       .poll(() => simulator.getInvoice({ invoice }))

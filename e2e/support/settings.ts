@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 
-export async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-}
+import { openTab } from './home';
 
 /** From any tab, presses the Settings row whose label is `label`. */
 export async function openSetting(page: Page, label: string) {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { DetailRow } from '../../components/DetailRow';
 import { Group } from '../../components/Group';
 import { StatusSummary } from '../../components/StatusSummary';
 import { useCloseSheet } from '../../navigation/useSheetNavigation';
+import { MemoRow } from '../shared/MemoRow';
 import { SheetPage } from '../shared/SheetPage';
 
 interface InvoicePaidPageProps {
@@ -25,7 +25,7 @@ export function InvoicePaidPage({ amountText, note }: InvoicePaidPageProps): Rea
       />
       {note !== undefined && (
         <Group>
-          <DetailRow label="Note" value={note} />
+          <MemoRow memo={note} />
         </Group>
       )}
     </SheetPage>

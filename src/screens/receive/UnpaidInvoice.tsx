@@ -15,6 +15,7 @@ import { usePrice } from '../../hooks/usePrice';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { WalletInvoice } from '../../services/spark/invoiceService';
 import { CountdownRow } from '../shared/CountdownRow';
+import { MemoRow } from '../shared/MemoRow';
 import { ShareableCode } from './ShareableCode';
 
 interface UnpaidInvoiceProps {
@@ -52,7 +53,7 @@ export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode 
       <Group>
         <CountdownRow label="Expires in" expiresAtMs={invoice.expiresAtMs} />
         <DetailRow label="Paid into" value={BALANCE_NAMES.bitcoin} />
-        {note !== undefined && <DetailRow label="Note" value={note} />}
+        {note !== undefined && <MemoRow memo={note} />}
       </Group>
     </>
   );

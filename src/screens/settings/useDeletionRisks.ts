@@ -1,5 +1,6 @@
 import { useWalletSettings } from '../../contexts/SessionContext';
 import { BALANCE_KINDS } from '../../domain/money/money';
+import { useLightningAddress } from '../../hooks/useLightningAddress';
 import { useIsOffline, useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 import type { DeletionRisk } from '../unlock/DeleteConfirmation';
 
@@ -9,6 +10,7 @@ export function useDeletionRisks(): DeletionRisk[] {
   const balances = useWalletSnapshot('balances');
   const recentTransactions = useWalletSnapshot('recentTransactions');
   const transactions = useWalletSnapshot('transactions') ?? recentTransactions;
+  const { data: address } = useLightningAddress();
   const isOffline = useIsOffline();
   const holdsMoney = balances && BALANCE_KINDS.some((kind) => balances[kind].amountMinor > 0n);
 
@@ -18,5 +20,6 @@ export function useDeletionRisks(): DeletionRisk[] {
   // Offline, a stored balance of zero may predate a receipt.
   else if (!balances || isOffline) risks.push('may_hold_money');
   if (transactions?.some(({ status }) => status === 'pending')) risks.push('pending_payment');
+  if (address) risks.push('has_address');
   return risks;
 }

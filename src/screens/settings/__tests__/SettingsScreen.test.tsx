@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
+import type { BackendRoutes } from '../../../../test-support/stubBackend';
 
-async function openSetting(label: RegExp) {
-  const app = await renderUnlockedApp();
+async function openSetting(label: RegExp, routes?: BackendRoutes) {
+  const app = await renderUnlockedApp({ routes });
   await screen.findByText('No payments yet');
   fireEvent.press(screen.getByLabelText('Settings'));
   fireEvent.press(await screen.findByLabelText(label));
@@ -28,6 +29,14 @@ test('Delete wallet has no warning for an empty wallet that is backed up', async
   await screen.findByLabelText('Type DELETE to confirm');
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('Delete wallet warns that a Lightning address keeps receiving', async () => {
+  await openSetting(/^Delete wallet/, {
+    'GET /address': { username: 'sam', domain: 'twofold.example' },
+  });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/address stays active/);
 });
 
 test('Delete wallet does not trust a stored balance of zero while offline', async () => {
