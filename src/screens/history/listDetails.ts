@@ -5,7 +5,8 @@ import { isDebit, isVoid } from '../../domain/history/transactionAmounts';
 import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import { getOtherBalanceKind } from '../../domain/money/money';
-import { abbreviateCode } from '../../domain/text/abbreviateCode';
+
+const IDENTIFIER_END_LENGTH = 6;
 
 /** A detail without a `value` does not apply, and is not shown. */
 export interface Detail {
@@ -16,7 +17,9 @@ export interface Detail {
 }
 
 function buildIdentifierDetail(label: string, identifier: string | undefined): Detail {
-  const value = identifier && abbreviateCode(identifier);
+  const value =
+    identifier &&
+    `${identifier.slice(0, IDENTIFIER_END_LENGTH)}…${identifier.slice(-IDENTIFIER_END_LENGTH)}`;
   return { label, value, copy: { text: identifier, name: label } };
 }
 
