@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { FittedAmount } from '../../components/FittedAmount';
 import { UnitSwitch } from '../../components/UnitSwitch';
+import { BITCOIN_UNIT_NAMES } from '../../constants/bitcoinUnitNames';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { convertMoney } from '../../domain/money/price';
 import type { AmountEntry } from '../../hooks/useAmountEntry';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { usePrice } from '../../hooks/usePrice';
-
-const BITCOIN_UNIT_NAMES = { sats: 'sats', btc: 'BTC' };
 
 /** The amount being typed, with a switch between dollars and bitcoin while the price is current. */
 export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
