@@ -14,6 +14,7 @@ import {
 } from '../support/home';
 import { typeAmount } from '../support/keypad';
 import { restoreWalletThroughScreens } from '../support/onboarding';
+import { FIVE_DOLLARS_IN_SATS, pressPay, scanCode } from '../support/send';
 
 async function waitForSettledRows(page: Page, rowCount: number) {
   await expect(getRecentRows(page)).toHaveCount(rowCount);
@@ -59,9 +60,8 @@ const test = base.extend<{ wallet: TestWallet }>({
     await convertFunds(page, 'Bitcoin', '4000');
     await waitForSettledRows(page, 4);
 
-    await page.getByRole('button', { name: 'Quick Pay' }).click();
-    await device.updateState({ qrCode: await simulator.createInvoice({ amountSats: 7_692n }) });
-    await page.getByRole('button', { name: /^Pay \$/ }).click();
+    await scanCode(device, await simulator.createInvoice({ amountSats: FIVE_DOLLARS_IN_SATS }));
+    await pressPay(page);
     await page.getByRole('button', { name: 'Done' }).click();
     await waitForSettledRows(page, 5);
     await provide(wallet);

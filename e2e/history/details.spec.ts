@@ -4,6 +4,7 @@ import { createTestWallet } from '../../test-support/testWallet';
 import { expect, test } from '../support/fixtures';
 import { openHeadlessApp } from '../support/headlessApp';
 import { getRecentRows, openTab, readHistoryRows } from '../support/home';
+import { pressPay } from '../support/send';
 import { emitDepositEvent } from '../support/topUp';
 
 const THOUSAND_SATS = { kind: 'bitcoin', amountMinor: 1_000n } as const;
@@ -75,7 +76,7 @@ test('keeps a note that was typed just before closing, and search finds it', asy
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByLabel('Search history').fill('birthday');
 
-  await expect.poll(() => readHistoryRows(page)).toEqual(['Received, +700 sats']);
+  await expect.poll(() => readHistoryRows(page)).toEqual(['Birthday present, +700 sats']);
 });
 
 test('saves a payee as a Favourite, which then names its row', async ({
@@ -110,7 +111,7 @@ test('pays a Lightning address again', async ({ page, device, simulator }) => {
 
   await page.getByRole('button', { name: address }).click();
   await page.getByRole('button', { name: 'Pay again' }).click();
-  await page.getByRole('button', { name: /^Pay(?! again)/ }).click();
+  await pressPay(page);
 
   await expect.poll(wallet.getBalances).toMatchObject({ sats: 2_990n });
 });

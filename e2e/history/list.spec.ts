@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { storeFavourites } from '../../test-support/storeFavourites';
 import { createTestWallet } from '../../test-support/testWallet';
 import { expect, test } from '../support/fixtures';
 import { openHeadlessApp } from '../support/headlessApp';
@@ -27,7 +28,7 @@ test.beforeEach(async ({ page, device, simulator }) => {
   const wallet = await createTestWallet(simulator, { cashCents: 24_860n });
   const app = await openHeadlessApp(wallet);
   await wallet.addFunds({ sats: 50_000n });
-  await app.addFavourite('Café Zoë', 'zoe@example.com');
+  await storeFavourites(wallet, [{ name: 'Café Zoë', target: 'zoe@example.com' }]);
   await app.sendPayment('zoe@example.com', { kind: 'bitcoin', amountMinor: 21_000n });
   await app.sendPayment(await simulator.createInvoice({ memo: FORMULA }), {
     kind: 'bitcoin',

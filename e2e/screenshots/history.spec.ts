@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { storeFavourites } from '../../test-support/storeFavourites';
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -27,7 +28,7 @@ test('history: list, filters, search and details', async ({ page, device, simula
     successAction: { tag: 'message', message: 'Thank you. Your order is number 42.' },
   });
   const failingInvoice = await simulator.createInvoice({ memo: 'Bookshop', outcome: 'fail' });
-  await app.addFavourite('Corner Cafe', address);
+  await storeFavourites(wallet, [{ name: 'Corner Cafe', target: address }]);
   await app.convertFunds({ kind: 'cash', amountMinor: 5_000n });
   await app.sendPayment(failingInvoice, { kind: 'bitcoin', amountMinor: 27_700n }, 'failed');
   await app.sendPayment(address, { kind: 'cash', amountMinor: 450n });
@@ -64,7 +65,7 @@ test('history: long values and a pending payment', async ({ page, device, simula
     address: 'wolverhampton.supporters.trust@example.com',
     outcome: 'hold',
   });
-  await app.addFavourite(LONG_NAME, address);
+  await storeFavourites(wallet, [{ name: LONG_NAME, target: address }]);
   await app.sendPayment(await simulator.createSparkAddress(), {
     kind: 'bitcoin',
     amountMinor: 2_100_000_000n,

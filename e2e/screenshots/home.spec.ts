@@ -1,3 +1,4 @@
+import { storeFavourites } from '../../test-support/storeFavourites';
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -9,8 +10,11 @@ const DAY_MS = 86_400_000;
 test('home: in use, hidden and offline', async ({ page, device, simulator }) => {
   const wallet = await createTestWallet(simulator, { cashCents: 30_311n, sats: 1_207_454n });
   const app = await openHeadlessApp(wallet);
-  await app.addFavourite('Corner Cafe', 'cafe@example.com');
-  await app.addFavourite('Mum', 'mum@example.com');
+  await storeFavourites(wallet, [
+    { name: 'Corner Cafe', target: 'cafe@example.com', lastAmountMinor: 450n },
+    { name: 'Mum', target: 'mum@example.com', lastAmountMinor: 2_500n },
+    { name: 'Rent', target: 'flat4@example.net', lastAmountMinor: 64_000n },
+  ]);
   await app.convertFunds({ kind: 'cash', amountMinor: 5_000n });
   await app.startCardTopUp('100');
   await app.sendPayment('cafe@example.com', { kind: 'cash', amountMinor: 450n });
@@ -63,4 +67,13 @@ test('home: long values and damaged records', async ({ page, device, simulator }
 
   await page.getByRole('button', { name: 'Show Bitcoin' }).click();
   await captureScreen(page, 'home/long-bitcoin');
+});
+
+test('home: restoring', async ({ page, device, simulator }) => {
+  const { storage, sparkAddress: wallet } = await createTestWallet(simulator);
+  await simulator.seedHistory({ wallet, rowCount: 2_000 });
+  await simulator.injectFault({ wallet, kind: 'slow', operation: 'getTransfers' });
+  await device.launchApp({ storage });
+  await expect(page.getByText('Restoring your history.')).toBeVisible();
+  await captureScreen(page, 'home/restoring');
 });

@@ -35,9 +35,6 @@ export async function openHeadlessApp(wallet: TestWallet) {
   }
 
   return {
-    addFavourite: (name: string, target: string) =>
-      services.favourites.saveFavourite(target, { name, target }),
-
     /** Pays from the balance of `amount`. */
     async sendPayment(
       text: string,

@@ -7,8 +7,8 @@ export type FavouriteNames = ReadonlyMap<string, string>;
 
 const SPARK_ADDRESS = /^([a-z]+1[a-z\d]{4})[a-z\d]{40,}([a-z\d]{4})$/;
 
-/** Memos that read as an amount or as one of the app's own titles. */
-const MISLEADING_MEMO_PATTERNS = [
+/** Text that reads as an amount or as one of the app's own titles. */
+const MISLEADING_TITLE_PATTERNS = [
   /^[-+\u2212\d\s.,]+$|^[-+\u2212]\s*\d/,
   /[$£¥\u20a0-\u20bf]|\d[\sk]*(?:sat(?:oshi)?s?|btc|bitcoins?|dollars?|eur|gbp)\b|usd/i,
   /top\W*up|(?:cash|bitcoin)\W*to\W*(?:cash|bitcoin)/i,
@@ -16,9 +16,9 @@ const MISLEADING_MEMO_PATTERNS = [
   /[a-z][\u0370-\u052f]|[\u0370-\u052f][a-z]/i,
 ];
 
-function isMemoMisleading(memo: string): boolean {
-  const text = removeInvisibleCharacters(foldText(memo));
-  return MISLEADING_MEMO_PATTERNS.some((pattern) => pattern.test(text));
+function isTitleMisleading(title: string): boolean {
+  const text = removeInvisibleCharacters(foldText(title));
+  return MISLEADING_TITLE_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** Keeps both ends of a Spark address. Any other `counterparty` is returned whole. */
@@ -42,10 +42,10 @@ export function getTransactionTitle(
   transaction: Transaction,
   favouriteNames: FavouriteNames,
 ): string {
-  const { kind, counterparty, memo } = transaction;
+  const { kind, counterparty, memo, note } = transaction;
   const trustedName = getTrustedName(transaction, favouriteNames);
   if (trustedName) return trustedName;
   if (counterparty) return shortenCounterparty(counterparty);
-  if (memo && !isMemoMisleading(memo)) return memo;
-  return kind === 'send' ? 'Payment' : 'Received';
+  const description = [memo, note].find((text) => text && !isTitleMisleading(text));
+  return description ?? (kind === 'send' ? 'Payment' : 'Received');
 }

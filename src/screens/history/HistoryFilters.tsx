@@ -17,7 +17,7 @@ const KIND_OPTIONS = [
   { value: 'receive', label: 'Received' },
   { value: 'convert', label: 'Converted' },
   { value: 'card_topup', label: 'Card top-ups' },
-  { value: 'chain_topup', label: 'Stablecoin top-ups' },
+  { value: 'chain_topup', label: 'USDC or USDT top-ups' },
 ] as const;
 
 interface HistoryFiltersProps {

@@ -4,9 +4,10 @@ import { Banner } from '../../components/Banner';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import type { Transaction } from '../../domain/history/transaction';
 import { isDebit } from '../../domain/history/transactionAmounts';
+import { getOtherBalanceKind } from '../../domain/money/money';
 
 function describeOutcome(transaction: Transaction): string {
-  const { status, balance, feeMinor, isRefundPending } = transaction;
+  const { status, balance, feeMinor, isRefundPending, changeUnits } = transaction;
   const balanceName = BALANCE_NAMES[balance];
   if (!isDebit(transaction)) {
     return status === 'pending'
@@ -17,6 +18,10 @@ function describeOutcome(transaction: Transaction): string {
   if (status === 'expired') return `This was never sent. Nothing left your ${balanceName}.`;
   if (isRefundPending)
     return `This didn't go through. The money is on its way back to your ${balanceName}.`;
+  const otherBalance = getOtherBalanceKind(balance);
+  if (changeUnits[otherBalance] > 0n) {
+    return `This didn't go through. The money came back as ${BALANCE_NAMES[otherBalance]}.`;
+  }
   return `This didn't go through. The money is back in your ${balanceName}${feeMinor > 0n ? ', less the fee' : ''}.`;
 }
 

@@ -7,6 +7,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { FavouritesRow } from '../favourites/FavouritesRow';
 import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { BalancePager } from './BalancePager';
+import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import { HomeActions } from './HomeActions';
 import { HomeHeader } from './HomeHeader';
 import { HomeNotices } from './HomeNotices';
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
       <HomeNotices />
       <BalancePager selectedBalance={selectedBalance} onSelect={setSelectedBalance} />
       <HomeActions selectedBalance={selectedBalance} />
+      <DamagedRecordsNotice />
       <FavouritesRow />
       <RecentTransactions onSeeAll={() => navigation.navigate('History')} />
     </Screen>

@@ -15,6 +15,7 @@ test.each<[string, Partial<Transaction>]>([
     { reusableTarget: 'sam@example.com', counterparty: 'sam@example.com', memo: 'Hello' },
   ],
   ['spark1pgss…7x2k', { counterparty: SPARK_ADDRESS }],
+  ['Rent', { memo: '$640', note: 'Rent' }],
   ['Payment', {}],
   ['Received', { kind: 'receive' }],
   ['Cash to Bitcoin', { kind: 'convert', balance: 'cash' }],

@@ -2,12 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 
-const SLOW_QUERY = { timeout: 20_000 };
-
 async function renderDetails() {
   const app = await renderUnlockedApp({ cashCents: 2_000n });
-  fireEvent.press(await screen.findByLabelText(/^Received, \+\$20\.00/, {}, SLOW_QUERY));
-  const noteField = await screen.findByLabelText('Private note', {}, SLOW_QUERY);
+  fireEvent.press(await screen.findByLabelText(/^Received, \+\$20\.00/));
+  const noteField = await screen.findByLabelText('Private note');
   return { ...app, noteField, readRecords: () => [...app.storage.records.values()].join() };
 }
 
@@ -17,7 +15,7 @@ test('saves the note when the sheet closes without a blur, as on Android Back', 
   fireEvent.changeText(noteField, ' Rent ');
   fireEvent.press(screen.getByLabelText('Close'));
 
-  await waitFor(() => expect(readRecords()).toContain('"Rent"'), SLOW_QUERY);
+  await waitFor(() => expect(readRecords()).toContain('"Rent"'));
 });
 
 test('keeps the text after a failed save, and saves it on Retry', async () => {
@@ -27,11 +25,11 @@ test('keeps the text after a failed save, and saves it on Retry', async () => {
     .mockRejectedValue(new Error('disk full'));
   fireEvent.changeText(noteField, 'Rent');
   fireEvent(noteField, 'blur');
-  expect(await screen.findByText('Not saved yet.', {}, SLOW_QUERY)).toBeOnTheScreen();
+  expect(await screen.findByText('Not saved yet.')).toBeOnTheScreen();
 
   setItem.mockRestore();
   fireEvent.press(screen.getByText('Retry'));
 
-  expect(await screen.findByText('Saved on this phone.', {}, SLOW_QUERY)).toBeOnTheScreen();
+  expect(await screen.findByText('Saved on this phone.')).toBeOnTheScreen();
   expect(readRecords()).toContain('"Rent"');
 });

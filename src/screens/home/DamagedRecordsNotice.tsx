@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
+
+export function DamagedRecordsNotice(): ReactNode {
+  const hasDamagedRecords = useWalletSnapshot('hasDamagedRecords');
+  if (!hasDamagedRecords) return null;
+
+  return (
+    <Banner
+      variant="warning"
+      lead="Some saved details can't be read."
+      message="Your balances are right, but a note, a name or a pending payment may be missing. Check with the payee before you pay again."
+    />
+  );
+}
