@@ -2,6 +2,13 @@ const ES_MODULE_PACKAGES = '@noble/ciphers|uuid';
 const REACT_NATIVE_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@noble|@scure';
 
+const FULLY_COVERED_DIRECTORIES = [
+  'src/domain',
+  'src/services/keystore',
+  'src/services/payments',
+  'src/services/spark',
+];
+
 /** `*.test.ts`: code that needs no React Native. */
 const nodeProject = {
   displayName: 'node',
@@ -45,6 +52,14 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')].map(
     (project) => ({ ...project, modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/\\.'] }),
+  ),
+  collectCoverageFrom: [
+    ...FULLY_COVERED_DIRECTORIES.map((directory) => `${directory}/**/*.ts`),
+    '!**/__tests__/**',
+  ],
+  coverageReporters: [['text', { skipFull: true }]],
+  coverageThreshold: Object.fromEntries(
+    FULLY_COVERED_DIRECTORIES.map((directory) => [directory, { lines: 100, branches: 95 }]),
   ),
   // Child processes cannot report a failed assertion that contains a bigint.
   workerThreads: true,

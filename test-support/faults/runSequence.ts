@@ -17,10 +17,16 @@ import { runUntilSettled, waitForDuration } from './virtualTime';
 
 const START_TIME = new Date('2027-01-01T12:00:00Z');
 const FUNDS = { sats: 100_000n, usdbBaseUnits: 65_004_321n };
-/** They let slow requests end, then resumed sends settle, then untraced attempts expire. */
-const RECOVERY_POLL_INTERVALS_MS = [120_000, 310_000];
+/** Longer than any injected delay, and than the deadline of an attempt. */
+const RECOVERY_POLL_INTERVAL_MS = 310_000;
+/** Reached only if the ledger itself has a pending send. */
+const MAX_RECOVERY_POLL_COUNT = 6;
 
-/** Ends every fault, and lets each device poll. */
+async function readSnapshot(device: Device) {
+  return (await device.openApp()).services.snapshot.getValue();
+}
+
+/** Ends every fault, and lets the devices poll until nothing is pending. */
 async function recoverDevices({ network, devices }: Scenario): Promise<void> {
   const { control, ledger } = network;
   for (const device of devices.values()) device.clearFaults();
@@ -28,14 +34,12 @@ async function recoverDevices({ network, devices }: Scenario): Promise<void> {
   for (const { outcome, encodedInvoice: invoice } of ledger.invoicesByHash.values()) {
     if (outcome === 'hold') await control.releaseInvoice({ invoice });
   }
-  for (const intervalMs of RECOVERY_POLL_INTERVALS_MS) {
-    await waitForDuration(intervalMs);
+  for (let pollIndex = 0; pollIndex < MAX_RECOVERY_POLL_COUNT; pollIndex += 1) {
+    await waitForDuration(RECOVERY_POLL_INTERVAL_MS);
     for (const device of devices.values()) await device.pollWallet();
+    const histories = await Promise.all([...devices.values()].map((each) => each.readHistory()));
+    if (histories.flat().every((row) => row?.status !== 'pending')) return;
   }
-}
-
-async function readSnapshot(device: Device) {
-  return (await device.openApp()).services.snapshot.getValue();
 }
 
 async function assertInvariants({ network, devices, intents, recordEvent }: Scenario) {

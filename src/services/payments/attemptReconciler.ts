@@ -1,5 +1,4 @@
 import type { Transfer } from '../../domain/history/transfer';
-import type { Attempt } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { HistoryRecords } from '../history/historyRecords';
 import { RequestThrottle } from '../history/requestThrottle';

@@ -41,6 +41,7 @@ test(
       { ...RUN, includeErrorInReport: true },
     );
 
+    // eslint-disable-next-line no-console -- The long run reports what its sequences reached.
     if (faultRun) console.table(eventCounts);
     expect(Object.keys(eventCounts)).toEqual(expect.arrayContaining(REQUIRED_EVENTS));
   },

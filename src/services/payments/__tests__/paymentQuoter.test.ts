@@ -211,3 +211,14 @@ describe('Max', () => {
     });
   });
 });
+
+test('pays from Bitcoin when the success action needs the preimage', async () => {
+  const app = await openWalletHarness(FUNDS);
+  const { address } = await app.control.createLightningAddress({
+    successAction: { tag: 'aes', description: 'Door code', plaintext: '1234' },
+  });
+
+  const quote = await app.quotePayment(address, { amount: buildSats(2_000n) });
+
+  expect(quote).toMatchObject({ balance: 'bitcoin', cashError: { code: 'wrong_balance' } });
+});
