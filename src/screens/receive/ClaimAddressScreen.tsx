@@ -23,7 +23,7 @@ const FAILURE_MESSAGES: Partial<Record<ClaimStatus, string>> = {
 function getHint(status: ClaimStatus, username: string): string {
   if (status === 'available') return `${username} is available.`;
   if (status === 'unknown') return 'Checking…';
-  return `Use ${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} letters, digits, . or _`;
+  return `Use ${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} letters, digits, dots or underscores.`;
 }
 
 export function ClaimAddressScreen({ navigation }: SheetScreenProps<'ClaimAddress'>): ReactNode {

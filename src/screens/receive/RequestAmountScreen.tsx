@@ -75,10 +75,10 @@ export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmo
       <TextField
         label="Note"
         labelHidden
-        placeholder="Add a note (optional)"
+        placeholder="Note for the payer"
         value={noteText}
         onChangeText={setNoteText}
-        hint={`Up to ${MAX_NOTE_LENGTH} characters. Payers see it.`}
+        hint={`Optional, ${MAX_NOTE_LENGTH} characters max.`}
         error={noteError}
         returnKeyType="done"
       />
