@@ -6,6 +6,9 @@ import {
   type StoredRecord,
 } from './recordFormat';
 
+/** Touches and renders run between batches, so a long history never freezes the screen. */
+const READ_BATCH_SIZE = 5;
+
 /** Versioned, validated records under one namespace: `device`, or `wallet:<id>`. */
 export class RecordStore {
   private isClosed = false;
@@ -33,10 +36,14 @@ export class RecordStore {
   }: RecordDefinition<Value>): Promise<Map<string, StoredRecord<Value>>> {
     const prefix = this.buildKey(`${name}/`);
     const keys = (await this.keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const entries = await this.keyValueStore.multiGet(keys);
-    return new Map(
-      entries.map(([key, text]) => [key.slice(prefix.length), decodeRecord(text, parse)]),
-    );
+    const records = new Map<string, StoredRecord<Value>>();
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const entries = await this.keyValueStore.multiGet(keys.slice(index, index + READ_BATCH_SIZE));
+      for (const [key, text] of entries) {
+        records.set(key.slice(prefix.length), decodeRecord(text, parse));
+      }
+    }
+    return records;
   }
 
   write<Value>({ name }: RecordDefinition<Value>, value: Value): Promise<void> {

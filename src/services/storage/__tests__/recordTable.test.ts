@@ -31,6 +31,14 @@ test('reads back what it stored', async () => {
   expect(table.listRows()).toEqual(ROWS);
 });
 
+test('reads back more pages than one batch holds', async () => {
+  const rows = Array.from({ length: 25 }, (_, index) => ({ id: String(index), amount: 1n }));
+  const { table, items } = await openTable();
+  await table.putRows(rows);
+
+  expect((await openTable(items)).table.listRows()).toEqual(rows);
+});
+
 test('rewrites only the page of a changed row', async () => {
   const { table, setItem } = await openTable(await storeRows());
 

@@ -159,7 +159,9 @@ test('reports a damaged journal entry and never overwrites it', async () => {
 });
 
 test('pays no invoice while the journal cannot be read', async () => {
-  const app = await openWalletHarness({ sats: 10_000n });
+  const previousApp = await openWalletHarness({ sats: 10_000n });
+  await previousApp.sendPayment('cafe@example.com');
+  const app = await previousApp.restartApp();
   jest.spyOn(app.keyValueStore, 'multiGet').mockRejectedValue(new Error('I/O error'));
 
   await expect(app.sendPayment('cafe@example.com')).rejects.toMatchObject({
