@@ -7,7 +7,7 @@ import { buildSwapTransaction } from './swapTransaction';
 import type { TopUp } from './topUp';
 import { buildTopUpTransaction } from './topUpTransaction';
 import type { Transaction } from './transaction';
-import { buildTransferTransaction } from './transferTransaction';
+import { getTransferTransaction } from './transferTransaction';
 
 export interface HistorySources extends MatchSources, SwapSources {
   topUps: ReadonlyMap<string, TopUp>;
@@ -65,7 +65,7 @@ export function buildHistory(sources: HistorySources): Transaction[] {
     addRow(buildTopUpTransaction(topUp, delivery), delivery?.id);
   }
   for (const transfer of remainingTransfers.values()) {
-    if (transfer.direction !== 'internal') addRow(buildTransferTransaction(transfer));
+    if (transfer.direction !== 'internal') addRow(getTransferTransaction(transfer));
   }
   const matchedAttempts = new Set(attemptsByTransferId.values());
   for (const attempt of attempts.values()) {

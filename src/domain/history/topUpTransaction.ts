@@ -2,7 +2,7 @@ import type { TopUp } from './topUp';
 import type { Transaction } from './transaction';
 import { formatTimestamp, sumChanges } from './transactionFields';
 import type { Transfer } from './transfer';
-import { buildTransferTransaction } from './transferTransaction';
+import { getTransferTransaction } from './transferTransaction';
 
 /** A top-up is completed only by its `delivery` on the wallet network, never by the backend's word. */
 export function buildTopUpTransaction(topUp: TopUp, delivery: Transfer | undefined): Transaction {
@@ -14,7 +14,7 @@ export function buildTopUpTransaction(topUp: TopUp, delivery: Transfer | undefin
     counterparty: topUp.source,
     externalRef: topUp.id,
   };
-  if (delivery) return { ...buildTransferTransaction(delivery), ...description };
+  if (delivery) return { ...getTransferTransaction(delivery), ...description };
   return {
     ...description,
     balance: 'cash',

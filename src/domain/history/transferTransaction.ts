@@ -3,8 +3,10 @@ import type { Transaction } from './transaction';
 import { formatTimestamp, getTransferStatus, sumChanges } from './transactionFields';
 import { isTransferFinal, type Transfer } from './transfer';
 
-/** Builds the plain send or receive that a transfer is on its own. */
-export function buildTransferTransaction(transfer: Transfer): Transaction {
+/** A changed transfer is a new object, so an entry is never stale. */
+const transactionCache = new WeakMap<Transfer, Transaction>();
+
+function buildTransferTransaction(transfer: Transfer): Transaction {
   const { id, balance, totalUnits } = transfer;
   const isOutgoing = transfer.direction === 'outgoing';
   const status = getTransferStatus(transfer);
@@ -26,4 +28,14 @@ export function buildTransferTransaction(transfer: Transfer): Transaction {
     isRefundPending: transfer.status === 'refunding',
     changeUnits: sumChanges(transfer),
   };
+}
+
+/** Returns the plain send or receive that a transfer is on its own. */
+export function getTransferTransaction(transfer: Transfer): Transaction {
+  let transaction = transactionCache.get(transfer);
+  if (!transaction) {
+    transaction = buildTransferTransaction(transfer);
+    transactionCache.set(transfer, transaction);
+  }
+  return transaction;
 }
