@@ -6,6 +6,11 @@ import { hex } from '@scure/base';
 import { deriveApiPrivateKey } from '../keystore/keyDerivation';
 import type { WalletKeys } from '../keystore/walletKeys';
 
+/** The first signature builds a table of curve points. The default of 8 takes five times as long. */
+const PRECOMPUTE_WINDOW_BITS = 4;
+
+ed25519.Point.BASE.precompute(PRECOMPUTE_WINDOW_BITS);
+
 export interface SignedParts {
   method: string;
   /** With the query exactly as sent. */
