@@ -2,16 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
-import { formatDayAndTime } from '../../domain/history/formatDate';
-import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
-import { HistoryRow } from '../history/HistoryRow';
 import { TOP_UP_STATUS_ROUTES } from '../history/topUpStatusRoutes';
-import { useRowOptions } from '../history/useRowOptions';
+import { TransactionRows } from '../shared/TransactionRows';
 
 export function PendingTopUps(): ReactNode {
-  const rowOptions = useRowOptions();
-  const startOfTodayMs = useStartOfToday();
   const topUps = useWalletSnapshot('transactions')?.filter(
     ({ kind, status }) => status === 'pending' && kind in TOP_UP_STATUS_ROUTES,
   );
@@ -20,15 +15,7 @@ export function PendingTopUps(): ReactNode {
   return (
     <View role="group" aria-label="In progress">
       <SectionHeader title="In progress" size="small" />
-      {topUps.map((topUp, index) => (
-        <HistoryRow
-          key={topUp.id}
-          transaction={topUp}
-          subtitle={formatDayAndTime(topUp.createdAt, startOfTodayMs)}
-          options={rowOptions}
-          hasDivider={index < topUps.length - 1}
-        />
-      ))}
+      <TransactionRows transactions={topUps} />
     </View>
   );
 }
