@@ -55,10 +55,10 @@ export function assertNotPaidTwice(intents: Intent[], rows: LedgerRow[]): void {
 export function assertInvoiceNotResent(intents: Intent[], rows: LedgerRow[]): void {
   if (!isInvoice(intents[0])) return;
   const sendKeys = new Set(intents.flatMap(({ confirmations }) => confirmations.map(getSendKey)));
-  const statuses = [...sendKeys].flatMap((key) =>
-    rows.filter(({ sendKey }) => sendKey === key).map(({ status }) => status),
-  );
-  assert(!statuses.slice(0, -1).includes('completed'), `Invoice resent: statuses=${statuses}`);
+  const debits = rows.filter(({ sendKey }) => sendKeys.has(sendKey));
+  const paidAtMs = debits.find(({ status }) => status === 'completed')?.createdAtMs ?? Infinity;
+  const debitCount = debits.filter(({ createdAtMs }) => createdAtMs >= paidAtMs).length;
+  assert(debitCount <= 1, `Invoice resent: debitCount=${debitCount} since paidAtMs=${paidAtMs}`);
 }
 
 /** `intents` share one target. `history` holds the rows of every device. */
