@@ -1,10 +1,11 @@
 import {
   focusManager,
+  IsRestoringProvider,
   onlineManager,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import type { WalletServices } from '../services/wallet/walletServices';
 import { useAppStatus, useIsConnected } from './DependenciesContext';
@@ -34,13 +35,17 @@ export function WalletServicesProvider({
   const [queryClient] = useState(createQueryClient);
   const isInForeground = useAppStatus() !== 'background';
   const isConnected = useIsConnected();
+  // Queries wait while this is true, so that signing a request cannot delay the stored balances.
+  const isFirstFrame = useDeferredValue(false, true);
 
   useEffect(() => focusManager.setFocused(isInForeground), [isInForeground]);
   useEffect(() => onlineManager.setOnline(isConnected), [isConnected]);
 
   return (
     <WalletServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <IsRestoringProvider value={isFirstFrame}>{children}</IsRestoringProvider>
+      </QueryClientProvider>
     </WalletServicesContext>
   );
 }
