@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // inlineRequires defers each import until its first use, which halves the modules evaluated at launch.
+// experimentalImportSupport is Expo's default, repeated because this function replaces Expo's.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

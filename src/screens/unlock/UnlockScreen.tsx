@@ -12,12 +12,14 @@ import { useInitialPrompt } from '../../hooks/useInitialPrompt';
 import type { LockedScreenProps } from '../../navigation/routes';
 import { DeletionFailureBanner, useHasDeletionFailed } from './DeletionFailureBanner';
 import { SessionFailureBanner } from './SessionFailureBanner';
+import { useLibraryPreload } from './useLibraryPreload';
 import { useLockedAction } from './useLockedAction';
 
 export function UnlockScreen({ navigation }: LockedScreenProps<'Unlock'>): ReactNode {
   const session = useSession();
   const hasDeletionFailed = useHasDeletionFailed();
   const { runAction, isBusy, failure } = useLockedAction();
+  useLibraryPreload();
 
   function unlockWallet(): void {
     runAction(() => session.unlock());
