@@ -5,6 +5,9 @@ export interface NumberSeparators {
 
 const SEPARATORS = /[.,'\u2019\s]/g;
 
+/** `Intl.NumberFormat` is slow to construct, and every component that shows an amount asks. */
+const separatorsByLanguageTag = new Map<string, NumberSeparators>();
+
 function formatSampleNumber(languageTag: string): string {
   try {
     return new Intl.NumberFormat(languageTag).format(12_345.6);
@@ -13,13 +16,17 @@ function formatSampleNumber(languageTag: string): string {
   }
 }
 
-/**
- * Returns the separators that `languageTag` uses with Latin digits; the English ones for an invalid
- * tag. They are read from a formatted number, because Hermes has no `formatToParts` on iOS.
- */
-export function getNumberSeparators(languageTag: string): NumberSeparators {
+/** They are read from a formatted number, because Hermes has no `formatToParts` on iOS. */
+function readNumberSeparators(languageTag: string): NumberSeparators {
   const [grouping, decimal] = formatSampleNumber(languageTag).match(SEPARATORS) ?? [];
   return grouping && decimal ? { decimal, grouping } : { decimal: '.', grouping: ',' };
+}
+
+/** Returns the separators that `languageTag` uses with Latin digits; English for an invalid tag. */
+export function getNumberSeparators(languageTag: string): NumberSeparators {
+  const separators = separatorsByLanguageTag.get(languageTag) ?? readNumberSeparators(languageTag);
+  separatorsByLanguageTag.set(languageTag, separators);
+  return separators;
 }
 
 /** Rewrites an unsigned machine decimal, such as `1234.5`, with `separators`. */
