@@ -2,7 +2,13 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'test-support/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/__tests__/**',
+  'test-support/**',
+  'e2e/**',
+  'benchmarks/screens/**',
+  'playwright.config.ts',
+];
 
 /** Forbids shipped code in `files` to import from dev/ or from the named directories. */
 function restrictImports(files, directories, packages = []) {
