@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+
+import { bigintSchema } from '../money/moneySchemas';
 import { findLimitViolation, type AmountLimits } from './amountLimits';
 
 const PRESET_AMOUNTS_CENTS = [2_000n, 5_000n, 10_000n, 25_000n];
@@ -26,12 +29,17 @@ export interface CardCheckout {
   url: string;
 }
 
-export interface CardPurchase extends CardQuote {
-  status: 'in_provider' | 'cancelled' | 'processing' | 'failed' | 'credited';
+export const cardPurchaseSchema = v.object({
+  status: v.picklist(['in_provider', 'cancelled', 'processing', 'failed', 'credited']),
   /** The delivered amount once credited, and until then the ordered one. */
-  amountCents: bigint;
-  statusChangedAtMs: number;
-}
+  amountCents: bigintSchema,
+  feeCents: bigintSchema,
+  totalCents: bigintSchema,
+  /** By the device's clock. */
+  statusChangedAtMs: v.number(),
+});
+
+export type CardPurchase = v.InferOutput<typeof cardPurchaseSchema>;
 
 /** `delayed` is a purchase that has been processing for 60 minutes. */
 export type CardStage = CardPurchase['status'] | 'delayed';

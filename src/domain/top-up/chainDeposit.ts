@@ -1,13 +1,17 @@
+import * as v from 'valibot';
+
+import { bigintSchema } from '../money/moneySchemas';
 import type { AmountLimits } from './amountLimits';
 
-export type DepositToken = 'USDC' | 'USDT';
+const depositSourceSchema = v.object({
+  token: v.picklist(['USDC', 'USDT']),
+  chain: v.string(),
+  chainName: v.string(),
+});
 
 /** A token on a network. Both tokens track the dollar, so their amounts are held in cents. */
-export interface DepositSource {
-  token: DepositToken;
-  chain: string;
-  chainName: string;
-}
+export type DepositSource = v.InferOutput<typeof depositSourceSchema>;
+export type DepositToken = DepositSource['token'];
 
 export interface DepositRoute extends DepositSource {
   limits: AmountLimits;
@@ -18,19 +22,23 @@ export interface DepositOrder extends Pick<DepositSource, 'token' | 'chain'> {
   refundAddress: string | undefined;
 }
 
-export interface ChainDeposit extends DepositSource {
-  id: string;
-  status: 'awaiting' | 'expired' | 'detected' | 'failed' | 'credited';
-  address: string;
-  expectedCents: bigint;
-  minCents: bigint;
+export const chainDepositSchema = v.object({
+  ...depositSourceSchema.entries,
+  id: v.string(),
+  status: v.picklist(['awaiting', 'expired', 'detected', 'failed', 'credited']),
+  address: v.string(),
+  expectedCents: bigintSchema,
+  minCents: bigintSchema,
   /** Unset until funds are seen. It can differ from `expectedCents`. */
-  receivedCents: bigint | undefined;
+  receivedCents: v.optional(bigintSchema),
   /** Until the deposit is credited, this and `feeCents` are estimates for `expectedCents`. */
-  creditCents: bigint;
-  feeCents: bigint;
-  expiresAtMs: number;
-}
+  creditCents: bigintSchema,
+  feeCents: bigintSchema,
+  /** By the device's clock. */
+  expiresAtMs: v.number(),
+});
+
+export type ChainDeposit = v.InferOutput<typeof chainDepositSchema>;
 
 export type DepositStage = ChainDeposit['status'] | 'below_minimum';
 

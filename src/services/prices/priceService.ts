@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { PriceTick } from '../../domain/money/money';
 import { unwrapReply, type ApiClient } from '../api/apiClient';
+import { unwrapTimedReply } from '../api/timedReply';
 import type { RecordDefinition } from '../storage/recordFormat';
 import type { RecordStore } from '../storage/recordStore';
 
@@ -22,12 +23,14 @@ export class PriceService {
     private readonly store: RecordStore,
   ) {}
 
+  /** `fetchedAt` is by the device's clock, so that the price's age is right if that clock is wrong. */
   async fetchPrice(currency: string): Promise<PriceTick> {
     const path = { currency: currency.toLowerCase() };
-    const tick = v.parse(
-      priceTickSchema,
-      await unwrapReply(this.api.GET('/price/btc{currency}', { params: { path } })),
+    const { data, convertToDeviceTimeMs } = await unwrapTimedReply(
+      this.api.GET('/price/btc{currency}', { params: { path } }),
     );
+    const fetchedAt = new Date(convertToDeviceTimeMs(data.fetchedAt)).toISOString();
+    const tick = v.parse(priceTickSchema, { ...data, fetchedAt });
     await this.store.writeCache(definePriceRecord(currency), tick);
     return tick;
   }

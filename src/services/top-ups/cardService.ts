@@ -9,9 +9,11 @@ import type {
 } from '../../domain/top-up/cardPurchase';
 import { unwrapReply, type ApiClient } from '../api/apiClient';
 import { hasApiErrorCode } from '../api/apiError';
+import { unwrapTimedReply } from '../api/timedReply';
 import type { RecordDefinition } from '../storage/recordFormat';
 import type { RecordStore } from '../storage/recordStore';
 import { decodeDollars, encodeDollars } from './dollarAmounts';
+import { decodePurchase } from './topUpReplies';
 
 /** The id of the last purchase whose checkout was opened. */
 const LAST_CHECKOUT_RECORD: RecordDefinition<string | null> = {
@@ -67,14 +69,9 @@ export class CardService {
   }
 
   async fetchPurchase(id: string): Promise<CardPurchase> {
-    const reply = await unwrapReply(this.api.GET('/card/{id}', { params: { path: { id } } }));
-    return {
-      status: reply.status,
-      amountCents: decodeDollars(reply.creditedAmount ?? reply.fiatAmount),
-      feeCents: decodeDollars(reply.feeFiat),
-      totalCents: decodeDollars(reply.total),
-      statusChangedAtMs: Date.parse(reply.updatedAt),
-    };
+    return decodePurchase(
+      await unwrapTimedReply(this.api.GET('/card/{id}', { params: { path: { id } } })),
+    );
   }
 
   /** The backend cancels only a purchase that the provider reports as unpaid. */

@@ -1,25 +1,9 @@
 import type { ChainDeposit, DepositOrder, DepositRoute } from '../../domain/top-up/chainDeposit';
 import { unwrapReply, type ApiClient } from '../api/apiClient';
 import { hasApiErrorCode } from '../api/apiError';
-import type { components } from '../api/schema';
+import { unwrapTimedReply } from '../api/timedReply';
 import { decodeDollars, encodeDollars } from './dollarAmounts';
-
-function convertDeposit(reply: components['schemas']['DepositResponse']): ChainDeposit {
-  return {
-    id: reply.id,
-    status: reply.status,
-    token: reply.token,
-    chain: reply.chain,
-    chainName: reply.chainName,
-    address: reply.depositAddress,
-    expectedCents: decodeDollars(reply.expectedAmount),
-    minCents: decodeDollars(reply.minAmount),
-    receivedCents: reply.receivedAmount ? decodeDollars(reply.receivedAmount) : undefined,
-    creditCents: decodeDollars(reply.creditedAmount ?? reply.expectedCredit),
-    feeCents: decodeDollars(reply.feeAmount),
-    expiresAtMs: Date.parse(reply.expiresAt),
-  };
-}
+import { decodeDeposit } from './topUpReplies';
 
 /** Stablecoin deposits on the backend. Failures throw `ApiError`. */
 export class DepositService {
@@ -50,16 +34,16 @@ export class DepositService {
     idempotencyKey: string,
   ): Promise<ChainDeposit> {
     const body = { ...order, amount: encodeDollars(amountCents), sparkAddress: this.sparkAddress };
-    return convertDeposit(
-      await unwrapReply(
+    return decodeDeposit(
+      await unwrapTimedReply(
         this.api.POST('/deposits', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
       ),
     );
   }
 
   async fetchDeposit(id: string): Promise<ChainDeposit> {
-    return convertDeposit(
-      await unwrapReply(this.api.GET('/deposits/{id}', { params: { path: { id } } })),
+    return decodeDeposit(
+      await unwrapTimedReply(this.api.GET('/deposits/{id}', { params: { path: { id } } })),
     );
   }
 }
