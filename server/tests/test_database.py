@@ -35,6 +35,7 @@ async def test_open_transactions_do_not_block_reads(database):
 
 @pytest.mark.settings(database_timeout_sec=3)
 async def test_timeout_does_not_wait_for_a_server_that_ignores_cancellation(database):
+    # Survives two cancellations: the statement timeout and the cancel request of the driver.
     statement = (
         "DO $$ BEGIN PERFORM pg_sleep(60); "
         "EXCEPTION WHEN query_canceled THEN BEGIN PERFORM pg_sleep(60); "

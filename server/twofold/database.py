@@ -37,6 +37,7 @@ def create_engine(settings: DatabaseSettings, **engine_options: object) -> Async
             "dsn": settings.database_url,
             "timeout": settings.database_timeout_sec,
             "command_timeout": settings.database_timeout_sec,
+            # Ends a statement that would otherwise outlive its aborted connection.
             "server_settings": {"statement_timeout": f"{settings.database_timeout_sec}s"},
         },
         pool_size=settings.database_pool_size,
