@@ -19,5 +19,6 @@ def create_dev_app(environment: DevEnvironment, settings: Settings) -> FastAPI:
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Date"],
     )
     return app
