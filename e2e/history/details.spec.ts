@@ -32,7 +32,7 @@ test('shows a payment with its fee, and copies its whole reference', async ({
     'From, Bitcoin',
     'Amount, 1,000 sats',
     'Fee, 5 sats',
-    'Memo, “Flat white”',
+    'For, Flat white',
     'Started, ',
     'Finished, ',
   ]);

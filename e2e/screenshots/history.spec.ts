@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { storeFavourites } from '../../test-support/storeFavourites';
+import { storeRecentTransactions } from '../../test-support/storeRecentTransactions';
 import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -11,7 +12,7 @@ import { emitDepositEvent } from '../support/topUp';
 const LONG_NAME = 'Wolverhampton Wanderers Supporters Trust';
 
 async function captureDetails(page: Page, rowName: string, screenName: string) {
-  await getHistoryRow(page, rowName).click();
+  await page.getByRole('button', { name: rowName }).click();
   await expect(page.getByLabel('Status, ')).toBeVisible();
   await captureScreen(page, `history/${screenName}`);
   await page.getByRole('button', { name: 'Close' }).click();
@@ -78,6 +79,23 @@ test('history: long values and a pending payment', async ({ page, device, simula
 
   await captureDetails(page, LONG_NAME, 'details-pending');
   await captureDetails(page, 'sparkrt1', 'details-long');
+});
+
+test('history: refunds and an expired payment', async ({ page, device, simulator }) => {
+  const wallet = await createTestWallet(simulator);
+  const failure = { status: 'failed', amountMinor: 76_900n, feeMinor: 0n } as const;
+  await storeRecentTransactions(wallet, [
+    { ...failure, kind: 'convert', changeUnits: { cash: 49_850_000n, bitcoin: -76_900n } },
+    { ...failure, memo: 'Bookshop', isRefundPending: true },
+    { ...failure, memo: 'Bakery', status: 'expired' },
+  ]);
+  await device.launchApp({ storage: wallet.storage, deviceState: { isAirplaneModeOn: true } });
+  await page.getByText('Recent').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'history/refund-rows');
+
+  await captureDetails(page, 'Bitcoin to Cash', 'details-refund');
+  await captureDetails(page, 'Bookshop', 'details-refund-pending');
+  await captureDetails(page, 'Bakery', 'details-expired');
 });
 
 test('history: loading and empty', async ({ page, device, simulator }) => {

@@ -1,6 +1,7 @@
 import type { BalanceKind } from '../money/money';
 import { createSearchPredicate, type SearchContext } from './searchHistory';
 import type { Transaction, TransactionKind } from './transaction';
+import { getCrossBalanceRefund } from './transactionAmounts';
 
 /** An unset `balance` or `kind` matches every row, as does a blank `query`. */
 export interface HistoryFilter {
@@ -10,7 +11,11 @@ export interface HistoryFilter {
 }
 
 function belongsToBalance(transaction: Transaction, balance: BalanceKind): boolean {
-  return transaction.balance === balance || transaction.kind === 'convert';
+  return (
+    transaction.balance === balance ||
+    transaction.kind === 'convert' ||
+    getCrossBalanceRefund(transaction) !== undefined
+  );
 }
 
 export function filterHistory(

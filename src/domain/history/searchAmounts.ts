@@ -2,7 +2,7 @@ import type { NumberSeparators } from '../money/locale';
 import type { BalanceKind } from '../money/money';
 import { parseAmount } from '../money/parseAmount';
 import type { Transaction } from './transaction';
-import { getTransactionTotal } from './transactionAmounts';
+import { getCrossBalanceRefund, getTransactionTotal } from './transactionAmounts';
 
 /** Both bounds are inclusive. */
 interface AmountRange {
@@ -35,7 +35,8 @@ function isInRange(range: AmountRange, kind: BalanceKind, amountMinor: bigint): 
 
 /** Checks the amount with and without its fee, and the other side of a swap. */
 export function hasAmountInRanges(transaction: Transaction, ranges: AmountRange[]): boolean {
-  const { balance, amountMinor, output } = transaction;
+  const { balance, amountMinor } = transaction;
+  const output = transaction.output ?? getCrossBalanceRefund(transaction);
   return ranges.some(
     (range) =>
       isInRange(range, balance, amountMinor) ||

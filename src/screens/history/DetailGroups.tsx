@@ -5,6 +5,7 @@ import { Group } from '../../components/Group';
 import type { Transaction } from '../../domain/history/transaction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { MemoRow } from '../shared/MemoRow';
 import { listAmountDetails, listPartyDetails, listRecordDetails, type Detail } from './listDetails';
 import { NoteField } from './NoteField';
 import { getStatusLabel } from './transactionLabels';
@@ -28,7 +29,7 @@ export function DetailGroups({ transaction }: { transaction: Transaction }): Rea
         <DetailRow label="Status" value={status.text} valueColor={status.color} bold />
         {listPartyDetails(transaction).map(renderDetail)}
         {listAmountDetails(transaction, format).map(renderDetail)}
-        {renderDetail({ label: 'Memo', value: transaction.memo && `“${transaction.memo}”` })}
+        {transaction.memo ? <MemoRow memo={transaction.memo} /> : null}
       </Group>
       <NoteField key={transaction.id} transaction={transaction} />
       <Group>{listRecordDetails(transaction).map(renderDetail)}</Group>

@@ -3,11 +3,22 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import type { Transaction } from '../../domain/history/transaction';
-import { isDebit } from '../../domain/history/transactionAmounts';
-import { getOtherBalanceKind } from '../../domain/money/money';
+import {
+  getCrossBalanceRefund,
+  isDebit,
+  isInFlight,
+} from '../../domain/history/transactionAmounts';
+
+function describeRefund(transaction: Transaction): string {
+  const { balance, feeMinor, isRefundPending } = transaction;
+  if (isRefundPending) return `The money is on its way back to your ${BALANCE_NAMES[balance]}.`;
+  const refund = getCrossBalanceRefund(transaction);
+  if (refund) return `The money came back as ${BALANCE_NAMES[refund.kind]}.`;
+  return `The money is back in your ${BALANCE_NAMES[balance]}${feeMinor > 0n ? ', less the fee' : ''}.`;
+}
 
 function describeOutcome(transaction: Transaction): string {
-  const { status, balance, feeMinor, isRefundPending, changeUnits } = transaction;
+  const { kind, status, balance } = transaction;
   const balanceName = BALANCE_NAMES[balance];
   if (!isDebit(transaction)) {
     return status === 'pending'
@@ -15,23 +26,21 @@ function describeOutcome(transaction: Transaction): string {
       : `Nothing was added to your ${balanceName}.`;
   }
   if (status === 'pending') return "This is still on its way. Don't send it again.";
-  if (status === 'expired') return `This was never sent. Nothing left your ${balanceName}.`;
-  if (isRefundPending)
-    return `This didn't go through. The money is on its way back to your ${balanceName}.`;
-  const otherBalance = getOtherBalanceKind(balance);
-  if (changeUnits[otherBalance] > 0n) {
-    return `This didn't go through. The money came back as ${BALANCE_NAMES[otherBalance]}.`;
-  }
-  return `This didn't go through. The money is back in your ${balanceName}${feeMinor > 0n ? ', less the fee' : ''}.`;
+  if (status === 'failed') return `This didn't go through. ${describeRefund(transaction)}`;
+  // `expired` is inferred from the absence of a transfer, which the network can still list later.
+  const advice =
+    kind === 'send'
+      ? 'Check with the payee before you pay again.'
+      : 'Check your balances before you convert again.';
+  return `This was probably never sent. The network has no record of it so far. ${advice}`;
 }
 
 /** Says where the money of a transaction is, unless it has completed. */
 export function OutcomeBanner({ transaction }: { transaction: Transaction }): ReactNode {
-  const { status, isRefundPending } = transaction;
-  if (status === 'completed') return null;
+  if (transaction.status === 'completed') return null;
 
   const message = describeOutcome(transaction);
-  return status === 'pending' || isRefundPending ? (
+  return isInFlight(transaction) ? (
     <Banner variant="warning" icon="clock" message={message} />
   ) : (
     <Banner message={message} />

@@ -27,8 +27,9 @@ export function TransactionDetailsScreen({
       const openStatus = (): void => navigation.navigate(statusRoute, { id });
       return <Button label="See top-up status" variant="outline" onPress={openStatus} />;
     }
-    // A payment with an unknown outcome is never offered again: both could settle.
-    return reusableTarget && status !== 'pending' && <PayAgainButton target={reusableTarget} />;
+    // A pending or expired payment can still settle, so it is never offered again.
+    const isOutcomeKnown = status === 'completed' || status === 'failed';
+    return reusableTarget && isOutcomeKnown && <PayAgainButton target={reusableTarget} />;
   }
 
   return (

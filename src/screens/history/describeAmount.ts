@@ -1,6 +1,11 @@
 import type { ListRowProps } from '../../components/ListRow';
 import type { Transaction } from '../../domain/history/transaction';
-import { getTransactionTotal, isDebit, isVoid } from '../../domain/history/transactionAmounts';
+import {
+  getCrossBalanceRefund,
+  getTransactionTotal,
+  isDebit,
+  isVoid,
+} from '../../domain/history/transactionAmounts';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import type { BalanceKind, Money } from '../../domain/money/money';
 
@@ -13,22 +18,26 @@ export interface SignedAmount {
 
 export function describeAmount(transaction: Transaction): SignedAmount {
   const money = getTransactionTotal(transaction);
-  if (isVoid(transaction)) return { sign: '', money, variant: 'void' };
+  if (isVoid(transaction) && !getCrossBalanceRefund(transaction)) {
+    return { sign: '', money, variant: 'void' };
+  }
   if (isDebit(transaction)) return { sign: '-', money, variant: 'default' };
   if (transaction.status === 'pending') return { sign: '', money, variant: 'default' };
   return { sign: '+', money, variant: 'credit' };
 }
 
-/** A completed conversion has two amounts, and the one in `leadingBalance` comes first. */
+/** A row that changed both balances has two amounts, and the one in `leadingBalance` comes first. */
 export function describeRowAmounts(
   transaction: Transaction,
   leadingBalance: BalanceKind | undefined,
 ): [SignedAmount, SignedAmount?] {
   const { kind, status, output } = transaction;
   const amount = describeAmount(transaction);
-  if (kind !== 'convert' || status !== 'completed' || !output) return [amount];
-  const credit: SignedAmount = { sign: '+', money: output, variant: 'credit' };
-  return output.kind === leadingBalance ? [credit, amount] : [amount, credit];
+  const isConverted = kind === 'convert' && status === 'completed';
+  const money = isConverted ? output : getCrossBalanceRefund(transaction);
+  if (!money) return [amount];
+  const credit: SignedAmount = { sign: '+', money, variant: 'credit' };
+  return money.kind === leadingBalance ? [credit, amount] : [amount, credit];
 }
 
 export function formatSignedAmount({ sign, money }: SignedAmount, format: MoneyFormat): string {

@@ -2,7 +2,7 @@ import { AMOUNT_MASK } from '../../components/FittedAmount';
 import { joinLabels } from '../../components/joinLabels';
 import type { ListRowProps } from '../../components/ListRow';
 import type { Transaction } from '../../domain/history/transaction';
-import { isDebit, isVoid } from '../../domain/history/transactionAmounts';
+import { getChargedFee, isVoid } from '../../domain/history/transactionAmounts';
 import { getTransactionTitle, type FavouriteNames } from '../../domain/history/transactionTitle';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import type { BalanceKind } from '../../domain/money/money';
@@ -22,10 +22,9 @@ type RowContent = Omit<ListRowProps, 'onPress'>;
 
 /** A failed debit has a fee only when its refund left that much out. */
 function describeRetainedFee(transaction: Transaction, format: MoneyFormat): string | undefined {
-  const { balance, feeMinor, isRefundPending } = transaction;
-  const isRefunded = isVoid(transaction) && isDebit(transaction) && !isRefundPending;
-  if (!isRefunded || feeMinor === 0n) return undefined;
-  return `Failed, fee ${formatMoney({ kind: balance, amountMinor: feeMinor }, format)}`;
+  const fee = getChargedFee(transaction);
+  const isRefunded = isVoid(transaction) && !transaction.isRefundPending;
+  return isRefunded && fee.amountMinor > 0n ? `fee ${formatMoney(fee, format)}` : undefined;
 }
 
 export function describeRow(
@@ -47,12 +46,13 @@ export function describeRow(
     return { ...content, amount: AMOUNT_MASK, 'aria-label': label };
   }
   const [amount, otherAmount] = describeRowAmounts(transaction, leadingBalance);
+  const detail = otherAmount
+    ? formatSignedAmount(otherAmount, format)
+    : describeRetainedFee(transaction, format);
   return {
     ...content,
     amount: formatSignedAmount(amount, format),
     amountVariant: amount.variant,
-    status: otherAmount
-      ? formatSignedAmount(otherAmount, format)
-      : (describeRetainedFee(transaction, format) ?? status?.text),
+    status: detail ? joinLabels(status?.text, detail) : status?.text,
   };
 }

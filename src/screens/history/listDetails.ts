@@ -1,7 +1,11 @@
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import { formatDateAndTime } from '../../domain/history/formatDate';
 import type { Transaction } from '../../domain/history/transaction';
-import { isDebit, isVoid } from '../../domain/history/transactionAmounts';
+import {
+  getChargedFee,
+  getCrossBalanceRefund,
+  isVoid,
+} from '../../domain/history/transactionAmounts';
 import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import { getOtherBalanceKind } from '../../domain/money/money';
@@ -50,16 +54,17 @@ function getOutputLabel({ kind, status }: Transaction): string {
 }
 
 export function listAmountDetails(transaction: Transaction, format: MoneyFormat): Detail[] {
-  const { balance: kind, amountMinor, feeMinor, output } = transaction;
-  // A top-up that never arrived keeps the fee of its quote, which nobody paid.
-  const hasFee = feeMinor > 0n && (isDebit(transaction) || !isVoid(transaction));
+  const { balance: kind, amountMinor, output } = transaction;
+  const fee = getChargedFee(transaction);
+  const refund = getCrossBalanceRefund(transaction);
   return [
     { label: 'Amount', value: formatMoney({ kind, amountMinor }, format) },
-    { label: 'Fee', value: hasFee ? formatMoney({ kind, amountMinor: feeMinor }, format) : 'None' },
+    { label: 'Fee', value: fee.amountMinor > 0n ? formatMoney(fee, format) : 'None' },
     {
       label: getOutputLabel(transaction),
       value: output && !isVoid(transaction) ? formatMoney(output, format) : undefined,
     },
+    { label: 'Refund', value: refund && formatMoney(refund, format) },
   ];
 }
 

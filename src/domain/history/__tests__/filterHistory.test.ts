@@ -35,6 +35,11 @@ const HISTORY = [
     amountMinor: 123_456n,
     note: 'Rent for flat 12',
   }),
+  buildTransaction({
+    id: 'refund',
+    status: 'failed',
+    changeUnits: { cash: 649_999n, bitcoin: -1_000n },
+  }),
 ];
 
 function findIds(filter: Partial<HistoryFilter>, languageTag = 'en-GB') {
@@ -49,9 +54,9 @@ test('a blank query matches every row', () => {
   expect(findIds({ query: '  ' })).toHaveLength(HISTORY.length);
 });
 
-test('a conversion belongs to both balances', () => {
-  expect(findIds({ balance: 'cash' })).toEqual(['cafe', 'conversion', 'card']);
-  expect(findIds({ balance: 'bitcoin' })).toEqual(['dinner', 'conversion']);
+test('a conversion and a refund into the other balance belong to both balances', () => {
+  expect(findIds({ balance: 'cash' })).toEqual(['cafe', 'conversion', 'card', 'refund']);
+  expect(findIds({ balance: 'bitcoin' })).toEqual(['dinner', 'conversion', 'refund']);
 });
 
 test('balance, kind and query must all match', () => {
@@ -81,6 +86,7 @@ test.each([
   ...['21000', '+21,000 sats', '21 000', '0.00021 BTC', '.00021'].map((query) => [query, 'dinner']),
   ...['50', '50 dollars', '76,692'].map((query) => [query, 'conversion']),
   ...['$1,234.56', '1234'].map((query) => [query, 'card']),
+  ['$0.64', 'refund'],
 ])('query %j finds the amount of row %s', (query, expectedId) => {
   expect(findIds({ query })).toEqual([expectedId]);
 });

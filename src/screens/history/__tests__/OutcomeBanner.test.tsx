@@ -7,7 +7,8 @@ import { OutcomeBanner } from '../OutcomeBanner';
 
 test.each<[string, Partial<Transaction>]>([
   ["Don't send it again.", { status: 'pending' }],
-  ['Nothing left your Bitcoin.', { status: 'expired' }],
+  ['Check with the payee before you pay again.', { status: 'expired' }],
+  ['Check your balances before you convert again.', { kind: 'convert', status: 'expired' }],
   ['The money is on its way back to your Bitcoin.', { status: 'failed', isRefundPending: true }],
   ['The money is back in your Bitcoin.', { status: 'failed', feeMinor: 0n }],
   ['The money is back in your Bitcoin, less the fee.', { status: 'failed' }],

@@ -8,6 +8,12 @@ const OPTIONS: RowOptions = {
   isBalanceHidden: false,
 };
 const CONVERSION = { kind: 'convert', output: { kind: 'cash', amountMinor: 64n } } as const;
+const CROSS_BALANCE_REFUND = {
+  kind: 'convert',
+  status: 'failed',
+  feeMinor: 0n,
+  changeUnits: { cash: 649_999n, bitcoin: -1_000n },
+} as const;
 const CARD_TOP_UP = { kind: 'card_topup', balance: 'cash' } as const;
 
 test.each<[string, Partial<Transaction>, object]>([
@@ -41,6 +47,11 @@ test.each<[string, Partial<Transaction>, object]>([
   ],
   ['a conversion has both sides', CONVERSION, { amount: '-1,005 sats', status: '+$0.64' }],
   [
+    'a refund into the other balance has its debit and its credit',
+    CROSS_BALANCE_REFUND,
+    { amount: '-1,000 sats', amountVariant: 'default', status: 'Failed, +$0.64' },
+  ],
+  [
     'a pending conversion has no credit yet',
     { ...CONVERSION, status: 'pending' },
     { status: 'Pending' },
@@ -51,6 +62,7 @@ test.each<[string, Partial<Transaction>, object]>([
 
 test.each<[string, Partial<Transaction>]>([
   ['the other side of a conversion', CONVERSION],
+  ['a refund into the other balance', CROSS_BALANCE_REFUND],
   ['a retained fee', { status: 'failed' }],
   ['an amount in a memo', { memo: 'Order of 1,000 sats' }],
 ])('hidden balances hide %s', (_name, overrides) => {
