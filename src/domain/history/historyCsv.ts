@@ -4,15 +4,19 @@ import { formatDecimal } from '../money/decimal';
 import type { BalanceKind } from '../money/money';
 import { UNIT_DECIMALS } from '../money/units';
 import type { Transaction } from './transaction';
+import { getChargedFee } from './transactionAmounts';
 
 const USDB_DECIMALS = 6;
 /** Without it, Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 /** In locales with a decimal comma, a spreadsheet also starts a new cell after a semicolon. */
-const FORMULA_STARTS = /(^|[;\t\r\n])(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])/g;
+const FORMULA_STARTS = /(^|\r\n|[;\t\r\n])(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])/g;
+/** A spreadsheet would turn `00123` into 123 and `1/2` into a date, and drop a leading apostrophe. */
+const COERCIBLE_TEXT = /^'|^[($.]*\d[\d\s.,:/%)e-]*$/i;
 
-function escapeFormulas(text: string | undefined): string | undefined {
-  return text?.replace(FORMULA_STARTS, "$1'");
+/** A leading apostrophe marks a cell as text. */
+function escapeText(text = ''): string {
+  return (COERCIBLE_TEXT.test(text) ? `'${text}` : text).replace(FORMULA_STARTS, "$1'");
 }
 
 function formatMinor(balance: BalanceKind, amountMinor: bigint): string {
@@ -26,14 +30,14 @@ const COLUMNS: Record<string, (row: Transaction) => string | undefined> = {
   Type: (row) => row.kind,
   Status: (row) => (row.isRefundPending ? 'refund_pending' : row.status),
   Amount: (row) => formatMinor(row.balance, row.amountMinor),
-  Fee: (row) => formatMinor(row.balance, row.feeMinor),
+  Fee: (row) => formatMinor(row.balance, getChargedFee(row).amountMinor),
   Currency: (row) => (row.balance === 'cash' ? 'USD' : 'BTC'),
   'Digital Cash change (USD)': (row) => formatDecimal(row.changeUnits.cash, USDB_DECIMALS),
   'Bitcoin change (BTC)': (row) => formatMinor('bitcoin', row.changeUnits.bitcoin),
-  Counterparty: (row) => escapeFormulas(row.counterparty),
-  Memo: (row) => escapeFormulas(row.memo),
-  Note: (row) => escapeFormulas(row.note),
-  Reference: (row) => escapeFormulas(row.externalRef),
+  Counterparty: (row) => escapeText(row.counterparty),
+  Memo: (row) => escapeText(row.memo),
+  Note: (row) => escapeText(row.note),
+  Reference: (row) => escapeText(row.externalRef),
 };
 
 export function buildHistoryCsv(transactions: readonly Transaction[]): string {

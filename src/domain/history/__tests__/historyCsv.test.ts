@@ -60,3 +60,24 @@ test.each(['=1+1', '+1', '-5', '@SUM(A1)', ' =1', '＝1', '=1\nsecond line'])(
 test('text after a semicolon is not a formula where that is the delimiter', () => {
   expect(exportRecord({ memo: 'Tea;=1+1; cake' })).toMatchObject({ Memo: "Tea;'=1+1; cake" });
 });
+
+test('a CRLF before a formula stays one line break', () => {
+  expect(exportRecord({ note: 'Tea\r\n=1+1' })).toMatchObject({ Note: "Tea\r\n'=1+1" });
+});
+
+test.each(['00123', '12345678901234567890', '1/2', '1e5', '12:30', '50%', '$5', '(12)', "'tis"])(
+  'text %j is marked, so that a spreadsheet does not convert it',
+  (memo) => {
+    expect(exportRecord({ memo })).toMatchObject({ Memo: `'${memo}` });
+  },
+);
+
+test('words that start with a digit need no mark', () => {
+  expect(exportRecord({ memo: '2 coffees' })).toMatchObject({ Memo: '2 coffees' });
+});
+
+test('a cancelled top-up has no fee', () => {
+  expect(exportRecord({ kind: 'card_topup', balance: 'cash', status: 'expired' })).toMatchObject({
+    Fee: '0.00',
+  });
+});
