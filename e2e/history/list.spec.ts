@@ -82,6 +82,18 @@ test('searches payees and amounts, offline', async ({ page }) => {
   await expectRows(page, Object.values(ROWS));
 });
 
+test('See all drops the filters that switching tabs keeps', async ({ page }) => {
+  await selectType(page, 'Converted');
+  await openTab(page, 'Home');
+  await openTab(page, 'History');
+  await expectRows(page, [ROWS.conversion]);
+
+  await openTab(page, 'Home');
+  await page.getByRole('button', { name: 'See all' }).click();
+
+  await expectRows(page, Object.values(ROWS));
+});
+
 test('exports the filtered list, in which a formula stays text', async ({ page, device }) => {
   await selectType(page, 'Sent');
   await expectRows(page, [ROWS.formula, ROWS.cafe]);

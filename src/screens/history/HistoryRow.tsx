@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import type { Transaction } from '../../domain/history/transaction';
@@ -23,12 +24,18 @@ export function HistoryRow({
   const { id, kind, status } = transaction;
   const statusRoute = status === 'pending' ? TOP_UP_STATUS_ROUTES[kind] : undefined;
 
+  function openTransaction(): void {
+    // The search field stays mounted under the sheet, and would keep its keyboard open.
+    Keyboard.dismiss();
+    openSheet(statusRoute ?? 'TransactionDetails', { id });
+  }
+
   return (
     <ListRow
       {...describeRow(transaction, subtitle, options)}
       hasDivider={hasDivider}
       testID="history-row"
-      onPress={() => openSheet(statusRoute ?? 'TransactionDetails', { id })}
+      onPress={openTransaction}
     />
   );
 }

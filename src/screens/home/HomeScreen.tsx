@@ -14,10 +14,15 @@ import { HomeNotices } from './HomeNotices';
 import { RecentTransactions } from './RecentTransactions';
 import { useReceiptToast } from './useReceiptToast';
 
-export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
+export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>): ReactNode {
   const [selectedBalance, setSelectedBalance] = useState<BalanceKind>('cash');
   const refreshProps = usePullToRefresh();
   useReceiptToast();
+
+  /** A route without a key mounts anew, so History drops its filters and scroll position. */
+  function openFullHistory(): void {
+    navigation.reset({ index: 1, routes: [route, { name: 'History' }] });
+  }
 
   return (
     <Screen
@@ -32,7 +37,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
       <HomeActions selectedBalance={selectedBalance} />
       <DamagedRecordsNotice />
       <FavouritesRow />
-      <RecentTransactions onSeeAll={() => navigation.navigate('History')} />
+      <RecentTransactions onSeeAll={openFullHistory} />
     </Screen>
   );
 }
