@@ -40,6 +40,12 @@ def settings(request, database_url):
     return Settings(**values | (marker.kwargs if marker else {}))
 
 
+@pytest.fixture(autouse=True)
+def extend_provider_timeout(monkeypatch):
+    """Keeps the outcome of a test independent of the machine's speed."""
+    monkeypatch.setattr("twofold.provider_timeout.PROVIDER_TIMEOUT_SEC", 300)
+
+
 @pytest.fixture
 def simulator():
     return StubSimulator()

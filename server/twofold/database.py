@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import datetime
 
 from sqlalchemy import AdaptedConnection, DateTime, MetaData, Text, event
@@ -73,7 +73,7 @@ class ConnectionQueue:
 
 
 class Database:
-    """Holds two pools, so that transactions waiting for a slow provider cannot starve reads."""
+    """Holds a pool for transactions, and one whose statements need no BEGIN or COMMIT."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self._autocommit_queue = ConnectionQueue(settings)
@@ -106,3 +106,20 @@ class Database:
     async def close_pools(self) -> None:
         await self._autocommit_engine.dispose()
         await self._transaction_engine.dispose()
+
+
+class LazyTransaction(AsyncExitStack):
+    """Takes a connection at the first `get_session`, and ends as `begin_transaction` does.
+
+    Call providers before `get_session`. A slow one would otherwise exhaust the pool.
+    """
+
+    def __init__(self, database: Database) -> None:
+        super().__init__()
+        self._database = database
+        self._session: AsyncSession | None = None
+
+    async def get_session(self) -> AsyncSession:
+        if self._session is None:
+            self._session = await self.enter_async_context(self._database.begin_transaction())
+        return self._session

@@ -27,8 +27,8 @@ def upgrade() -> None:
         sa.Column("public_key", sa.LargeBinary(), primary_key=True),
         sa.Column("idempotency_key", sa.Uuid(), primary_key=True),
         sa.Column("request_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("status_code", sa.Integer()),
-        sa.Column("response_body", sa.LargeBinary()),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False, index=True),
     )
     op.create_table(

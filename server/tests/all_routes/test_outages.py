@@ -8,7 +8,9 @@ import pytest
 from sqlalchemy import make_url
 
 from dev.processes import find_free_port
+from tests.support.addresses import claim_address
 from tests.support.operations import OPERATIONS, PROVIDER_OPERATIONS, send_samples
+from twofold.addresses.service import claim_username
 from twofold.app import create_app
 from twofold.errors import ProviderUnavailableError
 from twofold.providers import Providers
@@ -84,18 +86,15 @@ async def test_routes_answer_503_if_the_database_never_replies(create_disconnect
         assert await send_samples(client, samples) == DATABASE_OUTAGE
 
 
-async def test_write_is_not_acknowledged_if_its_commit_fails(
-    client, samples, database_url, card_provider, monkeypatch
-):
-    create_session = card_provider.create_session
-
-    async def create_session_during_outage(*arguments):
+async def test_write_is_not_acknowledged_if_its_commit_fails(client, database_url, monkeypatch):
+    async def claim_and_disconnect(*arguments):
+        await claim_username(*arguments)
         async with disable_database(database_url):
-            return await create_session(*arguments)
+            pass
 
-    monkeypatch.setattr(card_provider, "create_session", create_session_during_outage)
+    monkeypatch.setattr("twofold.addresses.service.claim_username", claim_and_disconnect)
 
-    response = await client.send(samples["createCardSession"].build_request(client.base_url))
+    response = await claim_address(client)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
@@ -116,3 +115,35 @@ async def test_provider_routes_answer_503_without_their_provider_and_recover(
 
     outage.clear()
     assert await send_samples(client, samples) == ALL_SUCCESSFUL
+
+
+@pytest.mark.settings(database_pool_size=1)
+@pytest.mark.parametrize(
+    ("operation", "provider_name", "method_name"),
+    [
+        ("createLnurlInvoice", "invoice_issuer", "issue_invoice"),
+        ("quoteCardPurchase", "card_provider", "get_quote"),
+        ("createCardSession", "card_provider", "create_session"),
+        ("cancelCardPurchase", "card_provider", "get_purchase"),
+        ("createDeposit", "deposit_service", "create_deposit"),
+    ],
+)
+async def test_hung_provider_holds_no_database_connection(
+    client, samples, providers, operation, provider_name, method_name
+):
+    provider_called, provider_failed = asyncio.Event(), asyncio.Event()
+
+    async def wait_until_failed(*_arguments):
+        provider_called.set()
+        await provider_failed.wait()
+        raise ProviderUnavailableError("the provider is down")
+
+    setattr(getattr(providers, provider_name), method_name, wait_until_failed)
+
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(client.send(samples[operation].build_request(client.base_url)))
+        await provider_called.wait()
+        claim = await client.send(samples["claimAddress"].build_request(client.base_url))
+        provider_failed.set()
+
+    assert claim.status_code == 200

@@ -1,6 +1,6 @@
 from twofold.addresses import service
 from twofold.addresses.usernames import Username
-from twofold.api.dependencies import Context, PublicKey, ReadSession, WriteSession
+from twofold.api.dependencies import Context, PublicKey, ReadSession, Transaction
 from twofold.api.routing import create_signed_router
 from twofold.api.validation import validate_spark_address
 from twofold.errors import NotFoundError
@@ -31,10 +31,11 @@ async def check_username(username: Username, context: Context) -> UsernameAvaila
 
 @router.post("/address")
 async def claim_address(
-    body: ClaimAddressRequest, context: Context, session: WriteSession, public_key: PublicKey
+    body: ClaimAddressRequest, context: Context, transaction: Transaction, public_key: PublicKey
 ) -> LightningAddress:
     """Fails with 409 `username_taken`, or `address_already_claimed` if the wallet has another."""
     spark_address = validate_spark_address(body.spark_address, context.settings.spark_network)
+    session = await transaction.get_session()
     await service.claim_username(session, public_key, body.username, spark_address)
     return LightningAddress(
         username=body.username, domain=context.settings.lightning_address_domain

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from twofold.api.client_address import get_client_address
 from twofold.context import AppContext
+from twofold.database import LazyTransaction
 from twofold.rate_limits import enforce_rate_limit
 
 
@@ -37,13 +38,13 @@ async def open_read_session(context: Context) -> AsyncIterator[AsyncSession]:
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
 
 
-async def get_write_session(request: Request) -> AsyncSession:
+async def get_transaction(request: Request) -> LazyTransaction:
     """Returns the transaction of a signed POST, which commits before the response is sent."""
-    session: AsyncSession = request.state.session
-    return session
+    transaction: LazyTransaction = request.state.transaction
+    return transaction
 
 
-WriteSession = Annotated[AsyncSession, Depends(get_write_session)]
+Transaction = Annotated[LazyTransaction, Depends(get_transaction)]
 
 
 async def get_resource_id(request: Request) -> UUID:

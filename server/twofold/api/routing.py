@@ -7,7 +7,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.routing import APIRoute
 
 from twofold.api.dependencies import get_context, limit_wallet_rate
-from twofold.api.idempotency import execute_once
+from twofold.api.idempotency import execute_idempotently
 from twofold.api.signatures import verify_signature
 from twofold.errors import BodyTooLargeError, ErrorResponse
 
@@ -39,7 +39,7 @@ class SignedRoute(APIRoute):
                 return await handler(request)
             context = await get_context(request)
             await limit_wallet_rate(request, context, request.state.public_key)
-            return await execute_once(context.database, request, handler)
+            return await execute_idempotently(context.database, request, handler)
 
         return handle_signed_request
 

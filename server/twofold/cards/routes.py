@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 
-from twofold.api.dependencies import Context, PublicKey, ResourceId, WriteSession, limit_wallet_rate
+from twofold.api.dependencies import Context, PublicKey, ResourceId, Transaction, limit_wallet_rate
 from twofold.api.routing import create_signed_router
 from twofold.api.validation import validate_spark_address
 from twofold.cards import service
@@ -59,13 +59,13 @@ async def create_card_session(
     body: CardSessionRequest,
     context: Context,
     provider: Provider,
-    session: WriteSession,
+    transaction: Transaction,
     public_key: PublicKey,
     purchase_id: ResourceId,
 ) -> CardSession:
     """Fails as the quote does, or with 422 `provider_refused`."""
     url = await service.create_purchase(
-        session,
+        transaction,
         provider,
         purchase_id=purchase_id,
         public_key=public_key,
@@ -89,9 +89,14 @@ async def get_card_purchase(
 
 @router.post("/card/{id}/cancel")
 async def cancel_card_purchase(
-    purchase_id: PurchaseId, provider: Provider, session: WriteSession, public_key: PublicKey
+    purchase_id: PurchaseId,
+    context: Context,
+    provider: Provider,
+    transaction: Transaction,
+    public_key: PublicKey,
 ) -> CardPurchaseResponse:
     """Reports that the checkout was closed. Only an unpaid purchase becomes `cancelled`."""
-    purchase = await get_top_up(session, CardPurchase, public_key, purchase_id)
-    await service.cancel_purchase(session, provider, purchase)
+    async with context.database.open_read_session() as session:
+        purchase = await get_top_up(session, CardPurchase, public_key, purchase_id)
+    purchase = await service.cancel_purchase(transaction, provider, purchase)
     return CardPurchaseResponse.model_validate(purchase)

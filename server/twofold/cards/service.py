@@ -2,11 +2,10 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from twofold.cards.models import CardPurchase
 from twofold.cards.provider import CardProvider, PurchaseLimits
 from twofold.cards.schemas import CardQuote
+from twofold.database import LazyTransaction
 from twofold.errors import ApiError, ProviderUnavailableError
 from twofold.provider_timeout import enforce_provider_timeout
 from twofold.top_ups.amounts import validate_amount_range
@@ -42,7 +41,7 @@ async def quote_purchase(provider: CardProvider, country: str, fiat_amount: Deci
 
 
 async def create_purchase(
-    session: AsyncSession,
+    transaction: LazyTransaction,
     provider: CardProvider,
     *,
     purchase_id: UUID,
@@ -65,17 +64,18 @@ async def create_purchase(
         fiat_amount=fiat_amount,
         fee_fiat=checkout.fee_fiat,
     )
-    add_top_up(session, purchase, CHECKOUT_LIFETIME)
+    add_top_up(await transaction.get_session(), purchase, CHECKOUT_LIFETIME)
     return checkout.url
 
 
 async def cancel_purchase(
-    session: AsyncSession, provider: CardProvider, purchase: CardPurchase
-) -> None:
+    transaction: LazyTransaction, provider: CardProvider, purchase: CardPurchase
+) -> CardPurchase:
     """Cancels `purchase` only if the provider confirms that the card has not been charged."""
     async with enforce_provider_timeout():
         progress = await provider.get_purchase(purchase.provider_reference)
     if progress.stage is TopUpStage.AWAITING_PAYMENT:
         progress = TopUpProgress(TopUpStage.ABANDONED)
+    session = await transaction.get_session()
     await advance_top_up(session, purchase.id, progress)
-    await session.refresh(purchase)
+    return await session.get_one(CardPurchase, purchase.id)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 
-from twofold.api.dependencies import Context, PublicKey, ResourceId, WriteSession, limit_wallet_rate
+from twofold.api.dependencies import Context, PublicKey, ResourceId, Transaction, limit_wallet_rate
 from twofold.api.routing import create_signed_router
 from twofold.api.validation import validate_spark_address
 from twofold.deposits import service
@@ -44,13 +44,13 @@ async def create_deposit(
     body: DepositRequest,
     context: Context,
     provider: Provider,
-    session: WriteSession,
+    transaction: Transaction,
     public_key: PublicKey,
     deposit_id: ResourceId,
 ) -> DepositResponse:
     """Fails with 422 `unsupported_route`, `amount_out_of_range` or `provider_refused`."""
     deposit = await service.create_deposit(
-        session,
+        transaction,
         provider,
         body,
         deposit_id=deposit_id,

@@ -1,8 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
+from twofold.database import LazyTransaction
 from twofold.deposits.chains import CHAINS
 from twofold.deposits.models import ChainDeposit
 from twofold.deposits.provider import DepositOrder, DepositService, Token, TokenRoute
@@ -33,7 +32,7 @@ async def list_routes(provider: DepositService) -> list[TokenRoute]:
 
 
 async def create_deposit(
-    session: AsyncSession,
+    transaction: LazyTransaction,
     provider: DepositService,
     request: DepositRequest,
     *,
@@ -64,7 +63,7 @@ async def create_deposit(
         min_amount=route.min_amount,
         expected_credit=convert_to_dollars(instructions.expected_credit_base_units, USDB_DECIMALS),
     )
-    add_top_up(session, deposit, DEPOSIT_LIFETIME)
+    add_top_up(await transaction.get_session(), deposit, DEPOSIT_LIFETIME)
     return deposit
 
 
