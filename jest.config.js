@@ -37,7 +37,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/test-support/resolver.js',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test-support/mockNativeModules.ts',

@@ -19,6 +19,12 @@ import {
 // The 1 s default is shorter than the app's debounces and polls on a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app polls and animates on its own timers, which no `act` call can enclose. These tests
+// wait with `findBy` and `waitFor`, so React must not expect every update inside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 interface RenderOptions {
   deviceState?: Partial<DeviceState>;
   routes?: BackendRoutes;
