@@ -31,10 +31,28 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/** C dependencies of the Spark SDK's gRPC-Swift. Without module maps, `pod install` fails. */
+const MODULAR_HEADER_PODS = [
+  'CGRPCZlib',
+  'CNIOAtomics',
+  'CNIOBoringSSL',
+  'CNIOBoringSSLShims',
+  'CNIODarwin',
+  'CNIOHTTPParser',
+  'CNIOLinux',
+  'CNIOWindows',
+];
+
 function listLibraryPlugins(assetDirectory: string): ExpoConfig['plugins'] {
   const image = `${assetDirectory}/splash-icon.png`;
   return [
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: false },
+        ios: { extraPods: MODULAR_HEADER_PODS.map((name) => ({ name, modular_headers: true })) },
+      },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
