@@ -39,6 +39,7 @@ export function createFakeDevice({
     sharing: {
       shareText: (text) => Promise.resolve(store.append('sharedTexts', text)),
       shareFile: (file) => Promise.resolve(store.append('sharedFiles', file)),
+      removeSharedFiles: () => store.update({ sharedFiles: [] }),
     },
     clipboard: {
       readText: () => Promise.resolve(store.getState().clipboardText),
@@ -48,6 +49,7 @@ export function createFakeDevice({
     connectivity: store.observe((state) => !state.isAirplaneModeOn),
     appStatus: store.observe((state) => state.appStatus),
     fontScale: store.observe((state) => state.fontScale),
+    readUptimeMs: () => performance.now() + store.getState().sleepDurationMs,
   };
 }
 

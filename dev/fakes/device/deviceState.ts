@@ -24,6 +24,8 @@ interface DeviceInputs {
   fontScale: number;
   initialUrl: string | null;
   appStatus: AppStatus;
+  /** Total time asleep. It counts as uptime, and `performance.now()` omits it. */
+  sleepDurationMs: number;
   isAirplaneModeOn: boolean;
   clipboardText: string;
 }
@@ -64,6 +66,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   fontScale: 1,
   initialUrl: null,
   appStatus: 'active',
+  sleepDurationMs: 0,
   isAirplaneModeOn: false,
   clipboardText: '',
 

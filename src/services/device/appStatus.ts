@@ -6,7 +6,7 @@ import { createObservableStore } from './observableStore';
 let openPromptCount = 0;
 
 /**
- * iOS makes the app inactive under its own Face ID, NFC and permission prompts. Inside
+ * iOS makes the app inactive under its own Face ID, NFC, paste and permission prompts. Inside
  * `showPrompt` that is not reported, so the screen behind the prompt stays visible.
  */
 export async function withSystemPrompt<Value>(showPrompt: () => Promise<Value>): Promise<Value> {

@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 import { Dimensions } from 'react-native';
 
-import { observeAppStatus } from './appStatus';
+import { observeAppStatus, withSystemPrompt } from './appStatus';
 import { authentication } from './authentication';
 import { BrowserView } from './BrowserView';
 import { observeConnectivity } from './connectivity';
@@ -13,6 +13,7 @@ import { scanner } from './scanner';
 import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { readUptimeMs } from './uptime';
 
 /** The phone's own services. Call it once: the observers last as long as the process. */
 export function createDeviceServices(): DeviceServices {
@@ -25,12 +26,13 @@ export function createDeviceServices(): DeviceServices {
     screenProtection,
     sharing,
     links,
+    readUptimeMs,
     region: {
       getCountryCode: () => getLocales()[0].regionCode,
       getLanguageTag: () => getLocales()[0].languageTag,
     },
     clipboard: {
-      readText: () => getStringAsync(),
+      readText: () => withSystemPrompt(getStringAsync),
       writeText: async (text) => void (await setStringAsync(text)),
     },
     connectivity: observeConnectivity(),

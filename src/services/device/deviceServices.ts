@@ -98,8 +98,10 @@ export interface SharedFile {
 
 export interface Sharing {
   shareText: (text: string) => Promise<void>;
-  /** Shares `file` from a temporary copy, which is removed afterwards. */
+  /** Shares `file` from a temporary copy, which is removed a minute after the share sheet closes. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Removes the copies that are left when the app is killed before then. Never throws. */
+  removeSharedFiles: () => void;
 }
 
 export interface Clipboard {
@@ -118,7 +120,7 @@ export interface Links {
   openSettings: () => Promise<void>;
 }
 
-/** `inactive` is the app switcher, or a system prompt such as Face ID or NFC over the app. */
+/** `inactive` is the iOS app switcher or a system panel, but not a prompt that the app opened. */
 export type AppStatus = 'active' | 'inactive' | 'background';
 
 export interface DeviceServices {
@@ -137,4 +139,6 @@ export interface DeviceServices {
   appStatus: ObservableValue<AppStatus>;
   /** The system text size, not clamped. */
   fontScale: ObservableValue<number>;
+  /** The time since boot, including sleep. The user cannot set this clock. */
+  readUptimeMs: () => number;
 }

@@ -1,11 +1,8 @@
 import type { DeviceServices, Unsubscribe } from '../device/deviceServices';
 
-/** Allows for the small corrections that network time makes. */
-const CLOCK_TOLERANCE_MS = 2_000;
-
 interface ClockReading {
   wallMs: number;
-  monotonicMs: number;
+  uptimeMs: number;
 }
 
 /**
@@ -13,16 +10,17 @@ interface ClockReading {
  * meanwhile. `inactive` does not count as background.
  */
 export function watchBackgroundTime(
-  appStatus: DeviceServices['appStatus'],
+  { appStatus, readUptimeMs }: Pick<DeviceServices, 'appStatus' | 'readUptimeMs'>,
   onReturn: (elapsedMs: number) => void,
 ): Unsubscribe {
   let backgroundStart: ClockReading | undefined;
 
   function handleStatusChange(): void {
+    const now = { wallMs: Date.now(), uptimeMs: readUptimeMs() };
     if (appStatus.getValue() === 'background') {
-      backgroundStart ??= readClocks();
+      backgroundStart ??= now;
     } else if (backgroundStart) {
-      const elapsedMs = measureElapsedMs(backgroundStart);
+      const elapsedMs = measureElapsedMs(backgroundStart, now);
       backgroundStart = undefined;
       onReturn(elapsedMs);
     }
@@ -32,17 +30,17 @@ export function watchBackgroundTime(
   return appStatus.subscribe(handleStatusChange);
 }
 
-function readClocks(): ClockReading {
-  return { wallMs: Date.now(), monotonicMs: performance.now() };
+/** Setting the wall clock, in either direction, can only lengthen the result. */
+function measureElapsedMs(start: ClockReading, end: ClockReading): number {
+  return Math.max(end.uptimeMs - start.uptimeMs, Math.abs(end.wallMs - start.wallMs));
 }
 
-/**
- * The monotonic clock stops while the phone sleeps, so the wall clock gives the time. A wall clock
- * that fell behind the monotonic one was set back, which gives Infinity.
- */
-function measureElapsedMs(start: ClockReading): number {
-  const now = readClocks();
-  const wallElapsedMs = now.wallMs - start.wallMs;
-  const monotonicElapsedMs = now.monotonicMs - start.monotonicMs;
-  return wallElapsedMs < monotonicElapsedMs - CLOCK_TOLERANCE_MS ? Infinity : wallElapsedMs;
+export async function waitForForeground(appStatus: DeviceServices['appStatus']): Promise<void> {
+  if (appStatus.getValue() !== 'background') return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = appStatus.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }

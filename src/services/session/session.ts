@@ -8,7 +8,7 @@ import { KeystoreError } from '../keystore/keystoreError';
 import type { WalletSettings } from '../keystore/walletRecord';
 import { openWallet } from '../wallet/openWallet';
 import type { WalletServices } from '../wallet/walletServices';
-import { watchBackgroundTime } from './backgroundTime';
+import { waitForForeground, watchBackgroundTime } from './backgroundTime';
 import { PreferencesStore } from './preferences';
 
 export interface UnlockedState {
@@ -39,8 +39,10 @@ export class Session {
     this.preferences = new PreferencesStore(keyValueStore);
   }
 
-  load(): Promise<void> {
-    return this.runWhileClosed(() => this.readStores());
+  async load(): Promise<void> {
+    // iOS can start the app while the phone is locked, when an intact seed is unreadable.
+    await waitForForeground(this.dependencies.device.appStatus);
+    await this.runWhileClosed(() => this.readStores());
   }
 
   createWallet(): Promise<void> {
@@ -135,7 +137,7 @@ export class Session {
       this.state.setValue({ status: 'locked' });
       throw error;
     }
-    this.stopLockTimer = watchBackgroundTime(this.dependencies.device.appStatus, (elapsedMs) =>
+    this.stopLockTimer = watchBackgroundTime(this.dependencies.device, (elapsedMs) =>
       this.lockIfTimedOut(elapsedMs),
     );
   }

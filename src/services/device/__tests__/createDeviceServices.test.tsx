@@ -65,18 +65,47 @@ test("releases only the caller's own capture block", () => {
   expect(jest.mocked(allowScreenCaptureAsync).mock.calls).toEqual([firstCall]);
 });
 
-test('removes a shared file even if sharing fails', async () => {
-  let sharedContent;
-  jest.mocked(shareAsync).mockImplementation(async (uri) => {
-    sharedContent = await new File(uri).text();
-    throw new Error('share failed');
+describe('a shared file', () => {
+  const FILE = { name: 'history.csv', mimeType: 'text/csv', content: 'a,b' };
+
+  function getSharedFile() {
+    return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('stays readable for a minute after the latest share', async () => {
+    const { sharing } = createDeviceServices();
+    await sharing.shareFile(FILE);
+    jest.advanceTimersByTime(30_000);
+    await sharing.shareFile(FILE);
+
+    jest.advanceTimersByTime(59_000);
+    expect(await getSharedFile().text()).toBe('a,b');
+
+    jest.advanceTimersByTime(1_000);
+    expect(getSharedFile().exists).toBe(false);
   });
-  const file = { name: 'history.csv', mimeType: 'text/csv', content: 'a,b' };
 
-  await expect(createDeviceServices().sharing.shareFile(file)).rejects.toThrow('share failed');
+  test('is removed even if sharing fails', async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('share failed'));
+    await expect(createDeviceServices().sharing.shareFile(FILE)).rejects.toThrow('share failed');
 
-  expect(sharedContent).toBe('a,b');
-  expect(new File(jest.mocked(shareAsync).mock.lastCall![0]).exists).toBe(false);
+    jest.advanceTimersByTime(60_000);
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
+  test('is removed by removeSharedFiles, which can be repeated', async () => {
+    const { sharing } = createDeviceServices();
+    await sharing.shareFile(FILE);
+
+    sharing.removeSharedFiles();
+    sharing.removeSharedFiles();
+
+    expect(getSharedFile().exists).toBe(false);
+  });
 });
 
 test.each([
