@@ -28,8 +28,10 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
   }, [session]);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (!isReady) return;
+    SplashScreen.hide();
+    dependencies.device.sharing.removeSharedFiles();
+  }, [isReady, dependencies]);
 
   return (
     <DependenciesContext value={dependencies}>
@@ -38,10 +40,11 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
           <IncomingLinkProvider>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <DeviceThemeProvider>
-                <ErrorBoundary onRestart={() => void session.lock()}>
-                  {isReady && <RootNavigator />}
-                </ErrorBoundary>
-                <AppSwitcherCover />
+                <AppSwitcherCover>
+                  <ErrorBoundary onRestart={() => void session.lock()}>
+                    {isReady && <RootNavigator />}
+                  </ErrorBoundary>
+                </AppSwitcherCover>
               </DeviceThemeProvider>
             </SafeAreaProvider>
           </IncomingLinkProvider>

@@ -8,6 +8,7 @@ import { useBottomInset } from './insets';
 import { NavigationBar } from './NavigationBar';
 import { SlidingPanel } from './SlidingPanel';
 import { useTheme } from './ThemeProvider';
+import { WindowCover } from './WindowCover';
 
 interface ChoiceMenuProps<Value> {
   visible: boolean;
@@ -70,6 +71,7 @@ export function ChoiceMenu<Value>({
         </SlidingPanel>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
       </View>
+      <WindowCover />
     </Modal>
   );
 }

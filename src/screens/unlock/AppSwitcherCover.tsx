@@ -1,28 +1,27 @@
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
-import { Logo } from '../../components/Logo';
-import { useTheme } from '../../components/ThemeProvider';
-import { useAppStatus } from '../../contexts/DependenciesContext';
+import { IsCoveredContext, WindowCover } from '../../components/WindowCover';
+import { useAppStatus, useDependencies } from '../../contexts/DependenciesContext';
 
-/** Keeps balances and the recovery phrase out of the app switcher's snapshot. */
-export function AppSwitcherCover(): ReactNode {
-  const { colors } = useTheme();
-  if (useAppStatus() === 'active') return null;
+const ANDROID_13_API_LEVEL = 33;
 
-  const cover = (
-    <View
-      testID="app-switcher-cover"
-      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}
-    >
-      <Logo size="large" />
-    </View>
+/** Keeps `children` out of the app switcher's snapshot. */
+export function AppSwitcherCover({ children }: { children: ReactNode }): ReactNode {
+  const { screenProtection } = useDependencies().device;
+  const isCovered = useAppStatus() !== 'active';
+
+  // Android can take the snapshot before the cover is drawn. From Android 13, the config plugin
+  // `withoutRecentsScreenshot` disables it. Before that, only blocking all capture does.
+  useEffect(() => {
+    const mustBlockCapture = Platform.OS === 'android' && Platform.Version < ANDROID_13_API_LEVEL;
+    return mustBlockCapture ? screenProtection.blockCapture() : undefined;
+  }, [screenProtection]);
+
+  return (
+    <IsCoveredContext value={isCovered}>
+      {children}
+      <WindowCover />
+    </IsCoveredContext>
   );
-  // An iOS sheet is presented above the root view, and only a window overlay covers it.
-  return Platform.OS === 'ios' ? <FullWindowOverlay>{cover}</FullWindowOverlay> : cover;
 }
-
-const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center' },
-});
