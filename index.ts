@@ -8,11 +8,11 @@ import { App } from './src/App';
 import { readConfig } from './src/config';
 import type { AppDependencies } from './src/dependencies';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { fetchWithoutCache } from './src/services/http/fetchWithoutCache';
 
 const dependencies: AppDependencies = {
   config: readConfig(),
-  // Expo loads its `fetch` when the global is first read.
-  fetch: (input, init) => fetch(input, init),
+  fetch: fetchWithoutCache,
   loadSparkSdk: async () => (await import('@buildonspark/spark-sdk')).SparkWallet,
   keyValueStore: AsyncStorage,
   device: createDeviceServices(),
