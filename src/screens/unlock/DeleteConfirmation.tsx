@@ -7,6 +7,7 @@ import type { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { TextSpan } from '../../components/TextSpan';
+import { useBreakpoints } from '../../components/useBreakpoints';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -50,6 +51,18 @@ interface DeleteConfirmationProps {
   onClose?: () => void;
 }
 
+/** On a short phone the risks share one banner, which leaves room for the field. */
+function RiskBanners({ risks }: { risks: readonly DeletionRisk[] }): ReactNode {
+  const { isShort } = useBreakpoints();
+  if (isShort && risks.length > 0) {
+    const lead = risks.map((risk) => RISK_TEXTS[risk].lead).join(' ');
+    return <Banner variant="danger" icon="alert-triangle" lead={lead} />;
+  }
+  return risks.map((risk) => (
+    <Banner key={risk} variant="danger" icon="alert-triangle" {...RISK_TEXTS[risk]} />
+  ));
+}
+
 /** The page that precedes every erasure of a seed. */
 export function DeleteConfirmation({
   Page,
@@ -86,9 +99,7 @@ export function DeleteConfirmation({
         This erases the wallet on this phone, with its Favourites and notes. Only its recovery
         phrase can bring the money back.
       </Text>
-      {risks.map((risk) => (
-        <Banner key={risk} variant="danger" icon="alert-triangle" {...RISK_TEXTS[risk]} />
-      ))}
+      <RiskBanners risks={risks} />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={typedText}
