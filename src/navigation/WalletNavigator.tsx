@@ -5,7 +5,6 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { useCancelInterruptedCheckout } from '../hooks/useCardPurchase';
 import { useLightningAddress } from '../hooks/useLightningAddress';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { NavigationRoot } from './NavigationRoot';
@@ -29,7 +28,6 @@ export function WalletNavigator(): ReactNode {
   useWalletSync();
   // After a restore, this stores the address, so that a payment to oneself is recognised.
   useLightningAddress();
-  useCancelInterruptedCheckout();
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -6,6 +6,9 @@ import { formatPaymentInput } from '../domain/payment-input/formatPaymentInput';
 import { parsePaymentInput } from '../domain/payment-input/parsePaymentInput';
 import { useOpenSheet } from './useSheetNavigation';
 
+/** A bank's app can return with this link, and the open checkout then finds its own result. */
+const CHECKOUT_RETURN_PREFIX = 'twofold://card/';
+
 /** Opens Confirm for each payment link. A link never covers a payment that is being submitted. */
 export function usePaymentLinks(): void {
   const { network } = useDependencies().config;
@@ -13,6 +16,7 @@ export function usePaymentLinks(): void {
   const isSubmitting = useIsMutating() > 0;
 
   function openLink(url: string): void {
+    if (url.startsWith(CHECKOUT_RETURN_PREFIX)) return;
     const input = parsePaymentInput(url, { network, nowMs: Date.now() });
     if (input.ok) openSheet('Confirm', { text: formatPaymentInput(input.value) });
     else openSheet('InvalidLink', { errorCode: input.error });

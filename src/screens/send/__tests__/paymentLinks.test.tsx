@@ -37,13 +37,13 @@ test('a second link does not inherit the amount entered for the first', async ()
   const { device } = await renderUnlockedApp({ sats: 5_000n });
   await openConfirm(device, 'mum@example.com');
   await pressKeys('1000');
-  await pressControl('Review');
+  await pressControl('Review and pay');
   await screen.findByLabelText('Pay 1,005 sats');
 
   await device.updateState({ incomingUrl: 'lightning:stranger@example.net' });
 
   await expectText('stranger@example.net');
-  expect(screen.getByLabelText('Review')).toBeDisabled();
+  expect(screen.getByLabelText('Pay')).toBeDisabled();
 });
 
 test('a link that cannot be paid gives the reason without opening the camera', async () => {
@@ -65,4 +65,12 @@ test('an unreachable payee can be tried again', async () => {
   await pressControl('Try again');
 
   await expectText(address);
+});
+
+test("a card checkout's return link opens no sheet", async () => {
+  const { device } = await renderUnlockedApp();
+
+  await device.updateState({ incomingUrl: 'twofold://card/done' });
+
+  expect(screen.queryByLabelText('Close')).toBeNull();
 });
