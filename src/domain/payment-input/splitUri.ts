@@ -22,7 +22,7 @@ function decodePath(path: string): string {
 
 function parseQuery(query: string): URLSearchParams {
   // Outside web forms a plus sign is no space, and a Lightning address can contain one.
-  const entries = [...new URLSearchParams(query.replaceAll('+', '%2B'))];
+  const entries = [...new URLSearchParams(query.replaceAll('+', '%2B').replaceAll('&amp;', '&'))];
   return new URLSearchParams(entries.map(([name, value]) => [name.toLowerCase(), value]));
 }
 

@@ -1,6 +1,7 @@
 import { removeInvisibleCharacters } from '../text/sanitizeText';
 
-const HEADING = /^[^:]{0,40}(?:phrase|seed|words|mnemonic) ?:/;
+/** Other headings need their colon, because `phrase` and `seed` are BIP-39 words. */
+const HEADING = /^[^:]{0,40}(?:(?:phrase|seed|words|mnemonic|backup) ?:|recovery phrase:?)/;
 const SEPARATORS = /[\s.,;:|/#*_=()[\]{}<>"'`‘’“”„«»•·、。–—-]+/g;
 const WORD_WITH_OPTIONAL_NUMBER = /(?:\b(\d{1,2}) ?)?([^\d ]\S*)/g;
 

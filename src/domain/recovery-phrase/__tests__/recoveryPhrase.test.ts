@@ -83,3 +83,9 @@ describe('resemblesRecoveryPhrase', () => {
     ).toBe(false);
   });
 });
+
+test.each(['My wallet backup:', 'Your recovery phrase'])('ignores the heading %j', (heading) => {
+  const phrase = convertEntropyToPhrase(new Uint8Array(16).fill(7));
+
+  expect(parseRecoveryPhrase(`${heading}\n${phrase}`).value).toBe(phrase);
+});
