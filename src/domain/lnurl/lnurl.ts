@@ -47,6 +47,7 @@ export type LnurlErrorCode =
   | 'invalid_response'
   | 'insecure_url'
   | 'not_pay_request'
+  | 'nothing_to_withdraw'
   | 'amount_out_of_range'
   | 'amount_mismatch'
   | 'expired_invoice'

@@ -73,6 +73,9 @@ export function parseLnurlRequest(
   if (tag !== 'payRequest' && tag !== 'withdrawRequest') {
     return { ok: false, error: 'not_pay_request' };
   }
+  if (tag === 'withdrawRequest' && readInteger(body.maxWithdrawable) === 0n) {
+    return { ok: false, error: 'nothing_to_withdraw' };
+  }
   const callback = readHttpsUrl(body.callback);
   if (!callback.ok) return callback;
   const readRequest = tag === 'payRequest' ? readPayRequest : readWithdrawRequest;

@@ -34,6 +34,7 @@ const LNURL_CAUSES: Record<LnurlErrorCode, string> = {
   invalid_response: "sent a reply that Twofold can't read",
   insecure_url: "asked for a connection that isn't secure",
   not_pay_request: "doesn't take payments with this code",
+  nothing_to_withdraw: 'has nothing left to redeem on this code',
   amount_out_of_range: "doesn't accept that amount",
   amount_mismatch: 'asked for a different amount than you chose',
   expired_invoice: 'sent an invoice that has expired',

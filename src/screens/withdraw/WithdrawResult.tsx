@@ -25,7 +25,7 @@ export function WithdrawResult({ domain, withdrawal }: WithdrawResultProps): Rea
   );
   const pendingMessage = isAccepted
     ? `${domain} is sending it. You can close this. It will appear in History when it arrives.`
-    : `${domain} didn't answer, but it may still send the money. If nothing arrives, use the code again.`;
+    : `${domain} didn't confirm, but it may still send the money. If nothing arrives, use the code again.`;
 
   return (
     <SheetPage onBack={undefined} footer={<Button label="Done" onPress={closeSheet} />}>

@@ -8,7 +8,7 @@ import type { WalletInvoice } from '../../services/spark/invoiceService';
 
 export interface Withdrawal {
   invoice: WalletInvoice;
-  /** False if the service's reply was lost, in which case it may still pay. */
+  /** False if the service's reply was lost or unreadable, in which case it may still pay. */
   isAccepted: boolean;
 }
 
@@ -31,9 +31,8 @@ export function useWithdrawal(request: LnurlWithdrawRequest): WithdrawalState {
       await lnurl.submitWithdrawal(request, invoice.encoded);
       return { invoice, isAccepted: true };
     } catch (error) {
-      if (error instanceof LnurlError && error.code === 'unreachable')
-        return { invoice, isAccepted: false };
-      throw error;
+      if (error instanceof LnurlError && error.code === 'service_error') throw error;
+      return { invoice, isAccepted: false };
     }
   }
 

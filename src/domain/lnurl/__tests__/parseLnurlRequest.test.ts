@@ -90,6 +90,10 @@ describe('withdraw request', () => {
     expect(result.value).toMatchObject({ minSats: 1n, description: '' });
   });
 
+  test('reports a spent voucher', () => {
+    expect(parseWithdrawRequest({ maxWithdrawable: 0 }).error).toBe('nothing_to_withdraw');
+  });
+
   test.each([
     { k1: undefined },
     { maxWithdrawable: undefined },

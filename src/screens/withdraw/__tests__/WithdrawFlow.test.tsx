@@ -49,16 +49,19 @@ test("a refusal shows the service's reason", async () => {
   await expectText('example.com says: “Out of funds.” No money has moved.');
 });
 
-test('a payment that follows a lost reply is still reported', async () => {
-  const { device, simulator } = await renderUnlockedApp();
-  const submitWithdrawal = jest
-    .spyOn(LnurlClient.prototype, 'submitWithdrawal')
-    .mockRejectedValue(new LnurlError('unreachable', 'example.com'));
-  await openConfirm(device, (await simulator.createVoucher({ maxSats: 2_100n })).lnurl);
-  await pressControl('Redeem 2,100 sats');
-  await expectText(/it may still send the money/);
+test.each(['unreachable', 'invalid_response'] as const)(
+  'a payment after code=%s is reported',
+  async (code) => {
+    const { device, simulator } = await renderUnlockedApp();
+    const submitWithdrawal = jest
+      .spyOn(LnurlClient.prototype, 'submitWithdrawal')
+      .mockRejectedValue(new LnurlError(code, 'example.com'));
+    await openConfirm(device, (await simulator.createVoucher({ maxSats: 2_100n })).lnurl);
+    await pressControl('Redeem 2,100 sats');
+    await expectText(/it may still send the money/);
 
-  await simulator.payInvoice({ invoice: submitWithdrawal.mock.lastCall![1] });
+    await simulator.payInvoice({ invoice: submitWithdrawal.mock.lastCall![1] });
 
-  await expectText('Redeemed 2,100 sats');
-});
+    await expectText('Redeemed 2,100 sats');
+  },
+);
