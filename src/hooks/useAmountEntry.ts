@@ -15,6 +15,7 @@ import { useMoneyFormat } from './useMoneyFormat';
 
 export interface AmountEntry {
   amount: Money;
+  unit: AmountUnit;
   /** The amount as typed, for `FittedAmount`. */
   display: MoneyParts;
   /** For `Keypad`. */
@@ -58,6 +59,7 @@ export function useAmountEntry(initialAmount: Money): AmountEntry {
 
   return {
     amount,
+    unit,
     display: {
       value: kind === 'cash' ? `$${digits}` : digits,
       unit: formatMoneyParts(amount, format).unit,

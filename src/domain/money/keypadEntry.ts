@@ -1,5 +1,8 @@
+import type { Result } from '../result';
 import { formatDecimal, parseDecimal } from './decimal';
 import { localizeDecimal, type NumberSeparators } from './locale';
+import type { Money } from './money';
+import { parseAmount, type AmountErrorCode } from './parseAmount';
 import { UNIT_DECIMALS, type AmountUnit } from './units';
 
 export type KeypadKey =
@@ -42,4 +45,24 @@ export function convertMinorToEntry(amountMinor: bigint, unit: AmountUnit): Keyp
   if (amountMinor === 0n) return '';
   const surplusZeros = unit === 'btc' ? /\.?0+$/ : /\.0+$/;
   return formatDecimal(amountMinor, UNIT_DECIMALS[unit]).replace(surplusZeros, '');
+}
+
+/** Reads `text` in `entryUnit` unless it names another unit, up to the most that can be typed. */
+export function parsePastedAmount(
+  text: string,
+  entryUnit: AmountUnit,
+  separators: NumberSeparators,
+): Result<Money, AmountErrorCode> {
+  for (const unit of [entryUnit, 'usd', 'sats', 'btc'] as const) {
+    const amount = parseAmount(text, unit, separators);
+    if (!amount.ok && amount.error === 'malformed') continue;
+    if (!amount.ok) return amount;
+    return String(amount.value).length > MAX_INTEGER_DIGITS[unit] + UNIT_DECIMALS[unit]
+      ? { ok: false, error: 'too_large' }
+      : {
+          ok: true,
+          value: { kind: unit === 'usd' ? 'cash' : 'bitcoin', amountMinor: amount.value },
+        };
+  }
+  return { ok: false, error: 'malformed' };
 }

@@ -21,7 +21,7 @@ export function convertSatsToFiatMinor(sats: bigint, tick: PriceTick): bigint {
 }
 
 /** Returns the nearest number of sats to a non-negative amount of the tick's currency. */
-export function convertFiatMinorToSats(amountMinor: bigint, tick: PriceTick): bigint {
+function convertFiatMinorToSats(amountMinor: bigint, tick: PriceTick): bigint {
   return divideRoundingToNearest(
     amountMinor * SATS_PER_BITCOIN * PRICE_SCALE,
     getScaledPrice(tick),

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FittedAmount } from '../../components/FittedAmount';
+import { Touchable } from '../../components/Touchable';
 import { UnitSwitch } from '../../components/UnitSwitch';
 import { BITCOIN_UNIT_NAMES } from '../../constants/bitcoinUnitNames';
 import { formatMoney } from '../../domain/money/formatMoney';
@@ -8,20 +10,28 @@ import { convertMoney } from '../../domain/money/price';
 import type { AmountEntry } from '../../hooks/useAmountEntry';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { usePrice } from '../../hooks/usePrice';
+import { usePasteAmount } from './usePasteAmount';
 
 /** The amount being typed, with a switch between dollars and bitcoin while the price is current. */
 export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
   const format = useMoneyFormat();
   const { tick, isStale } = usePrice();
+  const pasteAmount = usePasteAmount(entry);
   const estimate = tick && !isStale ? convertMoney(entry.amount, tick) : undefined;
   const otherUnitName =
     entry.amount.kind === 'cash' ? BITCOIN_UNIT_NAMES[format.bitcoinUnit] : 'dollars';
   return (
     <>
-      <FittedAmount
-        {...entry.display}
-        color={entry.amount.amountMinor === 0n ? 'textMuted' : 'text'}
-      />
+      <Touchable
+        accessibilityHint="Hold to paste an amount"
+        onLongPress={() => void pasteAmount()}
+        style={styles.amount}
+      >
+        <FittedAmount
+          {...entry.display}
+          color={entry.amount.amountMinor === 0n ? 'textMuted' : 'text'}
+        />
+      </Touchable>
       {estimate && (
         <UnitSwitch
           estimate={`≈ ${formatMoney(estimate, format)}`}
@@ -32,3 +42,7 @@ export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { alignSelf: 'stretch' },
+});

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { applyKey, convertEntryToMinor, convertMinorToEntry, formatEntry } from '../keypadEntry';
+import {
+  applyKey,
+  convertEntryToMinor,
+  convertMinorToEntry,
+  formatEntry,
+  parsePastedAmount,
+} from '../keypadEntry';
 import { parseAmount } from '../parseAmount';
 
 const GERMAN_SEPARATORS = { decimal: ',', grouping: '.' };
@@ -64,4 +70,21 @@ test('displays the amount that it returns, after any sequence of keys', () => {
   });
 
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test.each([
+  ['85.879', 'sats', { kind: 'bitcoin', amountMinor: 85_879n }],
+  ['5,50 $', 'sats', { kind: 'cash', amountMinor: 550n }],
+  ['2.100 sats', 'usd', { kind: 'bitcoin', amountMinor: 2_100n }],
+  ['0,00001 BTC', 'sats', { kind: 'bitcoin', amountMinor: 1_000n }],
+])('reads %j pasted into an entry in %s', (text, unit, expected) => {
+  expect(parsePastedAmount(text, unit, GERMAN_SEPARATORS).value).toEqual(expected);
+});
+
+test.each([
+  ['0,00001', 'usd', 'too_many_decimals'],
+  ['10.000.000', 'usd', 'too_large'],
+  ['5 €', 'usd', 'malformed'],
+])('refuses %j pasted into an entry in %s', (text, unit, expectedError) => {
+  expect(parsePastedAmount(text, unit, GERMAN_SEPARATORS).error).toBe(expectedError);
 });

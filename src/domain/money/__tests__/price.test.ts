@@ -1,6 +1,5 @@
 import {
   convertCentsToFiatMinor,
-  convertFiatMinorToSats,
   convertMoney,
   convertSatsToFiatMinor,
   isPriceStale,
@@ -33,7 +32,9 @@ test.each([
   [1n, 15n],
   [2n, 31n],
 ])('rounds %s cents to the nearest sat', (cents, expected) => {
-  expect(convertFiatMinorToSats(cents, buildTick('USD', '65000'))).toBe(expected);
+  const estimate = convertMoney({ kind: 'cash', amountMinor: cents }, buildTick('USD', '65000'));
+
+  expect(estimate.amountMinor).toBe(expected);
 });
 
 test('converts money to the other kind', () => {
