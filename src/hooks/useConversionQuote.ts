@@ -7,9 +7,11 @@ import {
   type ConversionQuote,
   type ConversionRequest,
 } from '../domain/payments/quote';
-import { SETTLING_RETRY_OPTIONS } from './settlingRetryOptions';
-import { useHasExpired } from './useCountdown';
+import { requireTimelyQuote, SETTLING_RETRY_OPTIONS } from './quoteQuery';
+import { useClockValue } from './useClockValue';
 import { useWalletSnapshot } from './useWalletSnapshot';
+
+const EXPIRY_CHECK_INTERVAL_MS = 250;
 
 export interface DisplayedQuote extends ConversionQuote {
   replacesExpiredQuote: boolean;
@@ -34,7 +36,8 @@ export function useConversionQuote(
     queryFn: async ({ client, queryKey }): Promise<DisplayedQuote> => {
       const previous = client.getQueryData<DisplayedQuote>(queryKey);
       const replacesExpiredQuote = previous !== undefined && isQuoteExpired(previous, Date.now());
-      return { ...(await conversionQuoter.quoteConversion(request)), replacesExpiredQuote };
+      const quote = requireTimelyQuote(await conversionQuoter.quoteConversion(request));
+      return { ...quote, replacesExpiredQuote };
     },
     enabled: isEnabled,
     gcTime: 0,
@@ -42,7 +45,10 @@ export function useConversionQuote(
     staleTime: Infinity,
     ...SETTLING_RETRY_OPTIONS,
   });
-  const hasExpired = useHasExpired(data?.expiresAtMs);
+  const hasExpired = useClockValue(
+    (nowMs) => data !== undefined && isQuoteExpired(data, nowMs),
+    EXPIRY_CHECK_INTERVAL_MS,
+  );
   const expiredQuoteId = hasExpired ? data?.id : undefined;
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useId } from 'react';
 
 import { useWalletServices } from '../contexts/WalletServicesContext';
 import type { PaymentQuote, PaymentRequest } from '../domain/payments/quote';
-import { SETTLING_RETRY_OPTIONS } from './settlingRetryOptions';
+import { requireTimelyQuote, SETTLING_RETRY_OPTIONS } from './quoteQuery';
 import { useIsTyping } from './useIsTyping';
 
 export interface PaymentQuoteState {
@@ -31,7 +31,7 @@ export function usePaymentQuote(request: PaymentRequest, isPaused: boolean): Pay
 
   const { data, error, isFetching, refetch } = useQuery<PaymentQuote>({
     queryKey: ['payment-quote', callerId, typedKey, balance],
-    queryFn: () => paymentQuoter.quotePayment(request),
+    queryFn: () => paymentQuoter.quotePayment(request).then(requireTimelyQuote),
     enabled: hasAmount && !isTyping && !isPaused,
     gcTime: 0,
     staleTime: getLifetimeMs,

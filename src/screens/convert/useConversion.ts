@@ -1,5 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { ConversionRequest } from '../../domain/payments/quote';
 import { hasErrorCode } from '../../domain/walletError';
@@ -26,6 +26,7 @@ export function useConversion(request: ConversionRequest): Conversion {
   const { from, amountMinor } = request;
   const format = useMoneyFormat();
   const isOffline = useIsOffline();
+  const navigation = useNavigation();
   const closeSheet = useCloseSheet();
   const showConversionToasts = useConversionToasts();
   const execution = useExecuteQuote();
@@ -42,10 +43,10 @@ export function useConversion(request: ConversionRequest): Conversion {
     ? undefined
     : describeConversionProblem({ isOffline, error, quote }, format);
 
-  usePreventRemove(execution.isPending, () => undefined);
-  useEffect(() => {
-    if (execution.isSuccess) closeSheet();
-  }, [execution.isSuccess, closeSheet]);
+  usePreventRemove(execution.isPending, ({ data: { action } }) => {
+    // Close is hidden during a conversion, so only its success dispatches this action.
+    if (action.type === 'POP_TO') navigation.dispatch(action);
+  });
 
   function retryQuote(): void {
     execution.reset();
@@ -56,7 +57,11 @@ export function useConversion(request: ConversionRequest): Conversion {
     if (!quote) return;
     setConfirmed({ ...request, quote });
     execution.mutate(quote, {
-      onSuccess: (transactionId) => showConversionToasts(transactionId, quote),
+      onSuccess: (transactionId) => {
+        // An effect would run after a queued payment link has opened, and would close that too.
+        closeSheet();
+        showConversionToasts(transactionId, quote);
+      },
       onError: (failure) => hasErrorCode(failure, 'quote_expired') && retryQuote(),
     });
   }

@@ -3,7 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { installBackButton } from '../../../../test-support/backButton';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
+import {
+  expectEnabled,
+  expectText,
+  pressControl,
+  pressKeys,
+} from '../../../../test-support/sendScreens';
 import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();
@@ -90,6 +95,39 @@ test('a quote that expires as it is confirmed is replaced, and nothing moves', a
   await expectText('That quote expired. Check the new one.');
   expect(screen.getByLabelText('Confirm new quote')).toBeEnabled();
   expect((await wallet.getBalances()).cashCents).toBe(10_000n);
+});
+
+test('a quote that arrives expired is not fetched again until Try again', async () => {
+  const { simulator, sparkAddress: wallet } = await quoteConversion('2');
+  await simulator.injectFault({ wallet, kind: 'slow', operation: 'orchestra.quote', count: 1 });
+  await pressKeys('0');
+  await advanceTime(500);
+  await advanceTime(500);
+
+  jest.setSystemTime(Date.now() + 30_000);
+
+  await pressControl('Try again');
+  await expectEnabled('Confirm');
+});
+
+test('setting the clock back replaces the quote', async () => {
+  await quoteConversion('20');
+
+  jest.setSystemTime(Date.now() - 600_000);
+
+  await expectEnabled('Confirm new quote');
+});
+
+test('a payment link that arrives during the conversion opens after it', async () => {
+  const { device, simulator, sparkAddress: wallet } = await quoteConversion('20');
+  await simulator.injectFault({ wallet, kind: 'slow', operation: 'transferTokens' });
+  await pressControl('Confirm');
+  await advanceTime(1_000);
+
+  await device.updateState({ incomingUrl: 'lightning:mum@example.com' });
+
+  await expectText('Converted $20.00 to Bitcoin');
+  expect(screen.getByText('mum@example.com')).toBeOnTheScreen();
 });
 
 test('a failed replacement for an expired quote can be retried', async () => {
