@@ -55,7 +55,7 @@ test('paying an address', async ({ page, device, simulator }) => {
     successAction: { tag: 'url', description: 'Your receipt', url: 'https://example.org/receipt' },
   });
   await scanCode(device, address);
-  await expect(getButton(page, 'Review')).toBeDisabled();
+  await expect(getButton(page, 'Pay')).toBeDisabled();
   await captureScreen(page, 'send/amount');
 
   await typeAmount(page, '260');
@@ -100,6 +100,38 @@ test('paying an invoice', async ({ page, device, simulator }) => {
   await captureScreen(page, 'send/result-failed');
 });
 
+test('a refund that has not arrived', async ({ page, device, simulator }) => {
+  const { sparkAddress: wallet } = await device.launchUnlockedApp({ cashCents: 24_860n });
+  const invoice = await simulator.createInvoice({
+    amountSats: FIVE_DOLLARS_IN_SATS,
+    outcome: 'hold',
+  });
+  await scanCode(device, invoice);
+  await pressPay(page);
+  await expectHeading(page, 'Sending $5.00');
+
+  await simulator.injectFault({ wallet, kind: 'late_history' });
+  await simulator.releaseInvoice({ invoice, outcome: 'fail' });
+  await expect(page.getByText("Your refund hasn't arrived yet.")).toBeVisible();
+  await captureScreen(page, 'send/result-refund-pending');
+});
+
+test('an expired payment', async ({ page, device, simulator }) => {
+  await page.clock.install();
+  const { sparkAddress: wallet } = await device.launchUnlockedApp({ sats: 21_000n });
+  await simulator.injectFault({ wallet, kind: 'unreachable', operation: 'payLightningInvoice' });
+  await scanCode(device, 'cafe@example.com');
+  await reviewAmount(page, '7692');
+  await pressPay(page);
+  await expectHeading(page, 'Sending 7,692 sats');
+
+  await expect(async () => {
+    await page.clock.fastForward('05:00');
+    await expect(page.getByText('Payment expired')).toBeVisible({ timeout: 5_000 });
+  }).toPass();
+  await captureScreen(page, 'send/result-expired');
+});
+
 test('Confirm while loading, with a fallback, and offline', async ({ page, device, simulator }) => {
   const { sparkAddress: wallet } = await device.launchUnlockedApp({
     cashCents: 24_860n,
@@ -130,7 +162,7 @@ test('a Spark address', async ({ page, device, simulator }) => {
   await typeAmount(page, '21000');
   await captureScreen(page, 'send/long-amount-spark');
 
-  await getButton(page, 'Review').click();
+  await getButton(page, 'Review and pay').click();
   await expect(getButton(page, 'Pay 21,000 sats')).toBeEnabled();
   await captureScreen(page, 'send/long-confirm-spark');
 });

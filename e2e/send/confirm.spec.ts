@@ -57,7 +57,7 @@ test('Send max empties Digital Cash to a Spark address and leaves Bitcoin', asyn
   await scanCode(device, await simulator.createSparkAddress());
 
   await getButton(page, 'Send max').click();
-  await getButton(page, 'Review').click();
+  await getButton(page, 'Review and pay').click();
   await getButton(page, 'Pay $12.34').click();
 
   await expectHeading(page, 'Paid $12.34');

@@ -35,7 +35,7 @@ export async function scanCode(device: Device, qrCode: string) {
 
 export async function reviewAmount(page: Page, amount: string) {
   await typeAmount(page, amount);
-  await getButton(page, 'Review').click();
+  await getButton(page, 'Review and pay').click();
 }
 
 export async function pressPay(page: Page) {

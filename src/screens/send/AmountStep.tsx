@@ -9,11 +9,9 @@ import { Keypad } from '../../components/Keypad';
 import { Text } from '../../components/Text';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { spacing } from '../../constants/theme';
-import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
 import { AmountLimits } from './AmountLimits';
-import { describePayee } from './describePayee';
 import { PaymentBanner } from './PaymentBanner';
 import { QuotedAmount } from './QuotedAmount';
 import { SourceRow } from './SourceRow';
@@ -24,30 +22,30 @@ interface AmountStepProps {
   onReview: () => void;
 }
 
-/** Pay is on the next step, so that a slip from the keypad's bottom row cannot send money. */
+/** Its button opens the review, so that the fee is seen first and a mistyped key cannot pay. */
 export function AmountStep({ payment, onReview }: AmountStepProps): ReactNode {
-  const { payee, draft, balance, isBlocked } = payment;
+  const { payee, payeeLabel, draft, balance, isBlocked } = payment;
   const { isShort } = useBreakpoints();
-  const address = shortenCounterparty(describePayee(payee).address);
   const isMax = draft.request.amount === 'max';
   const hasAmount = isMax || draft.entry.amount.amountMinor > 0n;
+  const canPay = hasAmount && !isBlocked;
 
   const footer = (
     <>
       <Keypad {...draft.entry.keypadProps} />
-      <Button label="Review" disabled={!hasAmount || isBlocked} onPress={onReview} />
+      <Button label={canPay ? 'Review and pay' : 'Pay'} disabled={!canPay} onPress={onReview} />
     </>
   );
 
   return (
-    <SheetPage title={isShort ? address : 'Confirm'} gap={isShort ? 'xs' : 'md'} footer={footer}>
+    <SheetPage title={isShort ? payeeLabel : 'Confirm'} gap={isShort ? 'xs' : 'md'} footer={footer}>
       {!isShort && (
         <View>
           <Text variant="caption" color="textMuted" align="center">
             To
           </Text>
           <Text weight="bold" align="center">
-            {address}
+            {payeeLabel}
           </Text>
         </View>
       )}

@@ -2,27 +2,44 @@ import type { ReactNode } from 'react';
 
 import { CenteredContent } from '../../components/CenteredContent';
 import { Spinner } from '../../components/Spinner';
-import { getLastAmount } from '../../domain/favourites/favourite';
+import { getLastAmount, type Favourite } from '../../domain/favourites/favourite';
 import { useFavourites } from '../../hooks/useFavourites';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useResolvedText } from '../../hooks/usePaymentInput';
 import type { SheetScreenProps } from '../../navigation/routes';
+import type { FailedPaymentParams } from '../../navigation/sheets/sendRoutes';
 import { LnurlError } from '../../services/lnurl/lnurlError';
 import { describePaymentError } from '../shared/describePaymentError';
 import { SheetPage } from '../shared/SheetPage';
 import { WithdrawFlow } from '../withdraw/WithdrawFlow';
 import { PaymentForm } from './PaymentForm';
 import { UnpayablePage } from './UnpayablePage';
+import type { SubmittedPayment } from './usePayment';
+import type { PaymentPrefill } from './usePaymentDraft';
+
+function selectPrefill(
+  failedPayment: FailedPaymentParams | undefined,
+  favourite: Favourite | undefined,
+): PaymentPrefill | undefined {
+  if (failedPayment) {
+    const { kind, amountMinor } = failedPayment.amount;
+    return { ...failedPayment, amount: { kind, amountMinor: BigInt(amountMinor) } };
+  }
+  const amount = favourite && getLastAmount(favourite);
+  return amount && { amount, balance: amount.kind };
+}
 
 function ConfirmContent({ navigation, route }: SheetScreenProps<'Confirm'>): ReactNode {
-  const { text, favouriteId } = route.params;
+  const { text, favouriteId, failedPayment } = route.params;
   const format = useMoneyFormat();
   const { data: input, error, refetch } = useResolvedText(text);
   const favourite = useFavourites().data?.find(({ id }) => id === favouriteId);
 
-  function showResult(id: string): void {
+  function showResult({ transactionId: id, payeeLabel, ...choices }: SubmittedPayment): void {
+    const amount = { ...choices.amount, amountMinor: String(choices.amount.amountMinor) };
+    const retryParams = { text, failedPayment: { ...choices, amount } };
     navigation.reset({
-      routes: [{ name: 'PaymentResult', params: { id, retryParams: route.params } }],
+      routes: [{ name: 'PaymentResult', params: { id, payeeLabel, retryParams } }],
     });
   }
 
@@ -43,7 +60,7 @@ function ConfirmContent({ navigation, route }: SheetScreenProps<'Confirm'>): Rea
   return (
     <PaymentForm
       payee={input.payee}
-      initialAmount={favourite && getLastAmount(favourite)}
+      prefill={selectPrefill(failedPayment, favourite)}
       onSubmitted={showResult}
     />
   );

@@ -6,16 +6,16 @@ import { AmountStep } from './AmountStep';
 import { ReviewStep } from './ReviewStep';
 import { usePayment, type PaymentOptions } from './usePayment';
 
-/** Pay appears where Review was, and the second half of a double tap must not press it. */
+/** Pay replaces the keypad's button, and the second half of a double tap must not press it. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Starts at the review when the amount is known, and otherwise at the keypad. */
 export function PaymentForm(options: PaymentOptions): ReactNode {
-  const { payee, initialAmount } = options;
+  const { payee, prefill } = options;
   const navigation = useNavigation();
   const payment = usePayment(options);
   const [step, setStep] = useState<'prefilled_review' | 'amount' | 'review'>(
-    payee.fixedAmount || initialAmount ? 'prefilled_review' : 'amount',
+    payee.fixedAmount || prefill ? 'prefilled_review' : 'amount',
   );
   const [debouncedStep] = useDebounce(step, DOUBLE_TAP_INTERVAL_MS);
   const openKeypad = (): void => setStep('amount');

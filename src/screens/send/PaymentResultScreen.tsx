@@ -4,7 +4,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { playHaptic } from '../../components/haptics';
 import { StatusSummary } from '../../components/StatusSummary';
-import { formatTargetLabel } from '../../domain/favourites/favouriteTarget';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useTransaction } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
@@ -17,12 +16,11 @@ export function PaymentResultScreen({
   navigation,
   route,
 }: SheetScreenProps<'PaymentResult'>): ReactNode {
-  const { id, retryParams } = route.params;
+  const { id, payeeLabel, retryParams } = route.params;
   const transaction = useTransaction(id);
   const format = useMoneyFormat();
   const closeSheet = useCloseSheet();
-  const target = transaction?.reusableTarget;
-  const result = describeResult(transaction, target && formatTargetLabel(target), format);
+  const { notice, ...result } = describeResult(transaction, payeeLabel, format);
   // An expired payment can still turn up, so only a failed one is offered again.
   const canRetry = transaction?.status === 'failed' && !transaction.isRefundPending;
 
@@ -51,12 +49,7 @@ export function PaymentResultScreen({
     <SheetPage footer={footer}>
       <StatusSummary {...result} />
       {transaction?.status === 'completed' && <PaymentReceipt transaction={transaction} />}
-      {result.status === 'pending' && (
-        <Banner
-          lead="No need to pay again."
-          message="You can close this and follow it in History."
-        />
-      )}
+      {notice && <Banner {...notice} />}
     </SheetPage>
   );
 }

@@ -2,39 +2,53 @@ import type { ReactNode } from 'react';
 
 import { FittedAmount } from '../../components/FittedAmount';
 import { Text } from '../../components/Text';
-import { formatMoney, formatMoneyParts } from '../../domain/money/formatMoney';
+import {
+  formatMoney,
+  formatMoneyParts,
+  type MoneyFormat,
+  type MoneyParts,
+} from '../../domain/money/formatMoney';
+import type { PriceTick } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { usePrice } from '../../hooks/usePrice';
 import type { Payment } from './usePayment';
 
+function describeAmount(
+  { payee, draft, quote, amounts, balance, isBlocked }: Payment,
+  price: PriceTick | undefined,
+  format: MoneyFormat,
+): { headline?: MoneyParts; caption?: string } {
+  const isQuoting = !quote && !isBlocked;
+  if (isQuoting && draft.request.amount === 'max') return {};
+
+  const amount = amounts?.amount ?? payee.fixedAmount ?? draft.entry.amount;
+  const headline = formatMoneyParts(amount, format);
+  if (quote && quote.output.kind !== balance)
+    return { headline, caption: formatMoney(quote.output, format) };
+  if (!price) return { headline };
+
+  const estimate = convertMoney(amount, price);
+  if (isQuoting && estimate.kind === balance) {
+    // The estimate leads, so that the headline keeps its unit when the quote arrives.
+    const { value, unit } = formatMoneyParts(estimate, format);
+    return { headline: { value: `≈${value}`, unit }, caption: formatMoney(amount, format) };
+  }
+  return { headline, caption: `≈ ${formatMoney(estimate, format)}` };
+}
+
 /** The amount in the paying balance's unit, above what the payee receives or else an estimate. */
 export function QuotedAmount({ payment }: { payment: Payment }): ReactNode {
-  const { payee, draft, quote, amounts, balance, isBlocked } = payment;
   const format = useMoneyFormat();
   const { tick, isStale } = usePrice();
-  const isMax = draft.request.amount === 'max';
-  const requested = payee.fixedAmount ?? draft.entry.amount;
-  // An amount in the other unit waits for its quote, so that the figure does not change unit.
-  const canShowRequested = isBlocked || (!isMax && requested.kind === balance);
-  const amount = amounts?.amount ?? (canShowRequested ? requested : undefined);
-
-  function formatOtherUnit(): string {
-    if (quote && quote.output.kind !== quote.balance) return formatMoney(quote.output, format);
-    if (amount && tick && !isStale) return `≈ ${formatMoney(convertMoney(amount, tick), format)}`;
-    // A space holds the line's height.
-    return ' ';
-  }
+  // A space holds the caption's height.
+  const { headline, caption = ' ' } = describeAmount(payment, isStale ? undefined : tick, format);
 
   return (
     <>
-      <FittedAmount
-        testID="payment-amount"
-        value={undefined}
-        {...(amount && formatMoneyParts(amount, format))}
-      />
+      <FittedAmount testID="payment-amount" value={headline?.value} unit={headline?.unit} />
       <Text variant="caption" color="textMuted" align="center">
-        {formatOtherUnit()}
+        {caption}
       </Text>
     </>
   );

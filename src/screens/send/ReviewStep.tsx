@@ -5,6 +5,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { Group } from '../../components/Group';
 import { TextField } from '../../components/TextField';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { MemoRow } from '../shared/MemoRow';
@@ -35,9 +36,12 @@ export function ReviewStep({
   const { payee, draft, favourite, amounts, isBlocked, isPaying } = payment;
   const { destination, details } = payee;
   const format = useMoneyFormat();
+  const { isShort } = useBreakpoints();
   const maxCommentLength = destination.kind === 'lnurl' ? destination.request.commentAllowed : 0;
   const unquotedValue = isBlocked ? NO_VALUE : undefined;
   const total = amounts && formatMoney(amounts.total, format);
+  // On a short screen the memo comes last, so that it cannot push the fee out of view.
+  const memoRow = details.memo !== undefined && <MemoRow memo={details.memo} />;
 
   const footer = (
     <>
@@ -63,9 +67,10 @@ export function ReviewStep({
       <PaymentSummary payment={payment} onEditAmount={onEditAmount} />
       <Group>
         <SourceRow payment={payment} />
-        {details.memo !== undefined && <MemoRow memo={details.memo} />}
+        {!isShort && memoRow}
         <DetailRow label="Fee" value={amounts ? formatMoney(amounts.fee, format) : unquotedValue} />
         <DetailRow label="Total" value={total ?? unquotedValue} bold />
+        {isShort && memoRow}
       </Group>
       {maxCommentLength > 0 && (
         <TextField

@@ -1,3 +1,4 @@
+import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import type { Payee } from '../../domain/payments/payee';
 
 const INVOICE_PREFIX_LENGTH = 12;
@@ -33,4 +34,10 @@ export function describePayee(
       return { name: favouriteName ?? address, address };
     }
   }
+}
+
+/** Names the payee in one line that can follow "to". */
+export function formatPayeeLabel(payee: Payee): string {
+  const { address } = describePayee(payee);
+  return 'invoice' in payee.destination ? `invoice ${address}` : shortenCounterparty(address);
 }

@@ -2,46 +2,63 @@ import type { Transaction } from '../../domain/history/transaction';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import { getPaymentAmounts } from '../../domain/payments/paymentAmounts';
 
-export interface ResultDescription {
-  status: 'success' | 'pending' | 'failed' | 'neutral';
-  title: string;
-  message: string | undefined;
+interface ResultNotice {
+  lead: string;
+  message: string;
 }
 
-function describeFailure(transaction: Transaction, format: MoneyFormat): string {
-  const { amount, fee } = getPaymentAmounts(transaction);
-  if (transaction.isRefundPending)
-    return `Your ${formatMoney(amount, format)} is on its way back to you.`;
+interface ResultDescription {
+  status: 'success' | 'pending' | 'failed' | 'neutral';
+  title: string;
+  message: string;
+  /** Where the money is and what to do next, unless the payment has completed. */
+  notice?: ResultNotice;
+}
+
+const PENDING_NOTICE = {
+  lead: 'No need to pay again.',
+  message: 'You can close this and follow it in History.',
+};
+/** `expired` is inferred from the absence of a transfer, which the network can still list later. */
+const EXPIRED_NOTICE = {
+  lead: 'It was probably never sent.',
+  message: 'The network has no record of it so far. Check with the payee before you pay again.',
+};
+
+function describeRefund(transaction: Transaction, format: MoneyFormat): string {
+  const { fee } = getPaymentAmounts(transaction);
+  if (transaction.isRefundPending) return "Your refund hasn't arrived yet. Follow it in History.";
   if (fee.amountMinor > 0n) return `Your money is back, less a ${formatMoney(fee, format)} fee.`;
-  return `The payee wasn't paid. You still have your ${formatMoney(amount, format)}.`;
+  return 'You still have your money.';
 }
 
 /** A payment that history does not list yet is pending: absence proves no failure. */
 export function describeResult(
   transaction: Transaction | null | undefined,
-  payeeName: string | undefined,
+  payeeLabel: string,
   format: MoneyFormat,
 ): ResultDescription {
-  if (!transaction) return { status: 'pending', title: 'Sending', message: undefined };
+  const message = `to ${payeeLabel}`;
+  if (!transaction) return { status: 'pending', title: 'Sending', message, notice: PENDING_NOTICE };
   const amount = formatMoney(getPaymentAmounts(transaction).amount, format);
-  const recipient = payeeName && `to ${payeeName}`;
   switch (transaction.status) {
     case 'completed':
-      return { status: 'success', title: `Paid ${amount}`, message: recipient };
+      return { status: 'success', title: `Paid ${amount}`, message };
     case 'pending':
-      return { status: 'pending', title: `Sending ${amount}`, message: recipient };
+      return { status: 'pending', title: `Sending ${amount}`, message, notice: PENDING_NOTICE };
     case 'failed':
       return {
         status: 'failed',
         title: 'Payment failed',
-        message: describeFailure(transaction, format),
+        message: `${amount} ${message}`,
+        notice: { lead: "The payee wasn't paid.", message: describeRefund(transaction, format) },
       };
     case 'expired':
       return {
         status: 'neutral',
         title: 'Payment expired',
-        message:
-          'The network has no record of it, and no money has moved. Check with the payee before you pay again.',
+        message: `${amount} ${message}`,
+        notice: EXPIRED_NOTICE,
       };
   }
 }

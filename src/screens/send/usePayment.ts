@@ -1,24 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import type { BalanceKind, Money } from '../../domain/money/money';
+import type { BalanceKind } from '../../domain/money/money';
 import type { Payee } from '../../domain/payments/payee';
 import { getPaymentAmounts, type PaymentAmounts } from '../../domain/payments/paymentAmounts';
 import type { PaymentQuote } from '../../domain/payments/quote';
 import { usePaymentQuote } from '../../hooks/usePaymentQuote';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
+import { formatPayeeLabel } from './describePayee';
 import { usePayeeFavourite, type PayeeFavourite } from './usePayeeFavourite';
-import { usePaymentDraft, type PaymentDraft } from './usePaymentDraft';
+import { usePaymentDraft, type PaymentDraft, type PaymentPrefill } from './usePaymentDraft';
 import { usePaymentSubmission, type PaymentSubmission } from './usePaymentSubmission';
+
+export interface SubmittedPayment extends PaymentPrefill {
+  transactionId: string;
+  payeeLabel: string;
+}
 
 export interface PaymentOptions {
   payee: Payee;
-  initialAmount: Money | undefined;
-  onSubmitted: (transactionId: string) => void;
+  prefill: PaymentPrefill | undefined;
+  onSubmitted: (payment: SubmittedPayment) => void;
 }
 
 /** Everything that the steps of Confirm show and do. */
 export interface Payment {
   payee: Payee;
+  payeeLabel: string;
   draft: PaymentDraft;
   favourite: PayeeFavourite;
   submission: PaymentSubmission;
@@ -33,11 +40,12 @@ export interface Payment {
   submitPayment: () => void;
 }
 
-export function usePayment({ payee, initialAmount, onSubmitted }: PaymentOptions): Payment {
+export function usePayment({ payee, prefill, onSubmitted }: PaymentOptions): Payment {
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const draft = usePaymentDraft(payee, initialAmount);
+  const draft = usePaymentDraft(payee, prefill);
   const favourite = usePayeeFavourite(payee);
+  const payeeLabel = favourite.name ?? formatPayeeLabel(payee);
   const submission = usePaymentSubmission();
   const isPaying = submission.submittedQuote !== undefined;
   // A new quote has a new id, so paying it as well would be a second payment.
@@ -47,14 +55,15 @@ export function usePayment({ payee, initialAmount, onSubmitted }: PaymentOptions
 
   function submitPayment(): void {
     if (!quote) return;
-    const { amount } = draft.request;
-    // A swap can round the entered amount, and a Favourite must not drift with each payment.
-    const isEnteredAmountUsable = amount !== 'max' && amount.kind === quote.balance;
-    const lastAmount = isEnteredAmountUsable ? amount : getPaymentAmounts(quote).amount;
+    const { balance } = quote;
+    const { comment } = draft.request;
+    const quotedAmount = getPaymentAmounts(quote).amount;
+    const amount = draft.request.amount === 'max' ? quotedAmount : draft.request.amount;
     submission.submitQuote(quote, {
       onSubmitted: (transactionId) => {
-        favourite.recordPayment(lastAmount);
-        onSubmitted(transactionId);
+        // A swap can round the entered amount, and a Favourite must not drift with each payment.
+        favourite.recordPayment(amount.kind === balance ? amount : quotedAmount);
+        onSubmitted({ transactionId, payeeLabel, amount, balance, comment });
       },
       onRefused: latest.refreshQuote,
     });
@@ -62,6 +71,7 @@ export function usePayment({ payee, initialAmount, onSubmitted }: PaymentOptions
 
   return {
     payee,
+    payeeLabel,
     draft,
     favourite,
     submission,

@@ -7,6 +7,13 @@ import { useAmountEntry, type AmountEntry } from '../../hooks/useAmountEntry';
 import { usePrice } from '../../hooks/usePrice';
 import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 
+/** The choices of an earlier payment: a Favourite's last one, or one that failed. */
+export interface PaymentPrefill {
+  amount: Money;
+  balance: BalanceKind;
+  comment?: string;
+}
+
 export interface PaymentDraft {
   request: PaymentRequest;
   entry: AmountEntry;
@@ -18,14 +25,14 @@ export interface PaymentDraft {
   setComment: (comment: string) => void;
 }
 
-/** Holds the user's choices on Confirm. `initialAmount` also chooses the balance of its unit. */
-export function usePaymentDraft(payee: Payee, initialAmount: Money | undefined): PaymentDraft {
+/** Holds the user's choices on Confirm. */
+export function usePaymentDraft(payee: Payee, prefill: PaymentPrefill | undefined): PaymentDraft {
   const preferredBalance = getPreferredBalance(payee, useWalletSnapshot('balances'));
   const { tick: price } = usePrice();
-  const entry = useAmountEntry(initialAmount ?? { kind: preferredBalance, amountMinor: 0n });
-  const [balance, selectBalance] = useState(initialAmount?.kind);
+  const entry = useAmountEntry(prefill?.amount ?? { kind: preferredBalance, amountMinor: 0n });
+  const [balance, selectBalance] = useState(prefill?.balance);
   const [isMax, setIsMax] = useState(false);
-  const [comment, setComment] = useState('');
+  const [comment, setComment] = useState(prefill?.comment ?? '');
 
   function selectMax(maxBalance: BalanceKind): void {
     selectBalance(maxBalance);

@@ -13,10 +13,10 @@ test('an invoice without an amount needs one above 0', async () => {
   const { device, simulator } = await renderUnlockedApp({ cashCents: 2_000n, sats: 5_000n });
   await openConfirm(device, await simulator.createInvoice({}));
   await pressKeys('0');
-  expect(screen.getByLabelText('Review')).toBeDisabled();
+  expect(screen.getByLabelText('Pay')).toBeDisabled();
 
   await pressKeys('1000');
-  await pressControl('Review');
+  await pressControl('Review and pay');
 
   await expectEnabled('Pay 1,005 sats');
 });
@@ -38,7 +38,7 @@ test('a minimum of 100,500 msat is named as 101 sats', async () => {
   await pressKeys('100');
 
   await expectText(/The minimum is 101 sats/);
-  expect(screen.getByLabelText('Review')).toBeDisabled();
+  expect(screen.getByLabelText('Pay')).toBeDisabled();
 });
 
 test('an invoice for more than the entered amount is refused', async () => {
@@ -58,7 +58,7 @@ test('Send max takes the Lightning fee out of the whole balance', async () => {
   await openConfirm(device, 'mum@example.com');
 
   await pressControl('Send max');
-  await pressControl('Review');
+  await pressControl('Review and pay');
   await pressControl('Pay 1,005 sats');
 
   await expectText('Paid 1,000 sats');
@@ -92,24 +92,24 @@ test('the quote of an earlier amount cannot be paid', async () => {
   const { device } = await renderUnlockedApp({ sats: 5_000n });
   await openConfirm(device, 'mum@example.com');
   await pressKeys('100');
-  await pressControl('Review');
+  await pressControl('Review and pay');
   await screen.findByLabelText('Pay 103 sats');
 
   await pressControl('Back');
   fireEvent.press(screen.getByLabelText('0'));
-  fireEvent.press(screen.getByLabelText('Review'));
+  fireEvent.press(screen.getByLabelText('Review and pay'));
 
   expect(screen.getByLabelText('Pay')).toBeDisabled();
   await expectEnabled('Pay 1,005 sats');
 });
 
-test('a double tap on Review does not pay', async () => {
+test('a double tap on Review and pay does not pay', async () => {
   const { device } = await renderUnlockedApp({ sats: 1_005n });
   await openConfirm(device, 'mum@example.com');
   await pressControl('Send max');
   await expectText('1,000 sats');
 
-  fireEvent.press(screen.getByLabelText('Review'));
+  fireEvent.press(screen.getByLabelText('Review and pay'));
 
   expect(screen.getByLabelText('Pay 1,005 sats')).toBeDisabled();
 });
@@ -153,7 +153,7 @@ test('an encrypted receipt is paid from Bitcoin, whose preimage decrypts it', as
   const successAction = { tag: 'aes', description: 'Door code', plaintext: '4711' } as const;
   await openConfirm(device, (await simulator.createLightningAddress({ successAction })).address);
   await pressKeys('5');
-  await pressControl('Review');
+  await pressControl('Review and pay');
 
   await pressControl('Pay 7,714 sats');
 
@@ -179,9 +179,36 @@ test('hidden balances stay hidden from the keypad to the result', async () => {
   await pressKeys('5');
   expect(screen.getByLabelText('From, Digital Cash')).toBeOnTheScreen();
 
-  await pressControl('Review');
+  await pressControl('Review and pay');
   await pressControl('Pay $5.01');
 
   await expectText('Paid $5.00');
   expect(screen.queryByText('Digital Cash left')).toBeNull();
+});
+
+test('holding the amount pastes one, in the unit that it names', async () => {
+  const { device } = await renderUnlockedApp({ cashCents: 20_000n });
+  await openConfirm(device, 'mum@example.com');
+  await device.updateState({ clipboardText: '85,879 sats' });
+
+  fireEvent(await screen.findByHintText('Hold to paste an amount'), 'longPress');
+
+  await expectText('85,879 sats');
+});
+
+test('Try again keeps the amount, balance and message of the failed payment', async () => {
+  const { device, simulator } = await renderUnlockedApp({ cashCents: 2_000n, sats: 10_000n });
+  const payee = await simulator.createLightningAddress({ outcome: 'fail', commentAllowed: 40 });
+  await openConfirm(device, payee.address);
+  await pressKeys('5');
+  await pressControl('From, $20.00');
+  await pressControl('Bitcoin, 10,000 sats');
+  await pressControl('Review and pay');
+  fireEvent.changeText(screen.getByLabelText('Message to the payee'), 'Table 4');
+  await pressControl('Pay 7,714 sats');
+
+  await pressControl('Try again');
+
+  await expectEnabled('Pay 7,714 sats');
+  expect(screen.getByLabelText('Message to the payee')).toHaveDisplayValue('Table 4');
 });
