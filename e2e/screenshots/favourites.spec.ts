@@ -52,4 +52,8 @@ test('no readable Favourites, and the editor', async ({ page, device, simulator 
   await getButton(page, 'Save').click();
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await captureScreen(page, 'favourites/editor-errors');
+
+  await getButton(page, 'Close').click();
+  await expectHeading(page, 'Discard changes?');
+  await captureScreen(page, 'favourites/editor-discard');
 });

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { useIsFocused, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Banner } from '../../components/Banner';
@@ -13,6 +14,7 @@ import type { SheetScreenProps } from '../../navigation/routes';
 import { INPUT_ERROR_MESSAGES } from '../shared/describePaymentError';
 import { PaymentCodeField } from '../shared/PaymentCodeField';
 import { SheetPage } from '../shared/SheetPage';
+import { DiscardChangesPage } from './DiscardChangesPage';
 import { buildFavouriteFormSchema } from './favouriteFormSchema';
 
 export function FavouriteEditorScreen({
@@ -32,11 +34,18 @@ export function FavouriteEditorScreen({
       resolver: yupResolver(buildFavouriteFormSchema(config.network, otherFavourites)),
     });
   const isSaving = formState.isSubmitting || saving.isPending || saving.isSuccess;
+  const isFocused = useIsFocused();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  function handleSaved(): void {
+  // Beneath the Confirm screen of a payment link, the editor must not block the payment's result.
+  usePreventRemove(formState.isDirty && !isSaving && isFocused, ({ data: { action } }) =>
+    setBlockedAction(blockedAction ? undefined : action),
+  );
+  useEffect(() => {
+    if (!saving.isSuccess) return;
     showToast('Favourite saved');
     navigation.goBack();
-  }
+  }, [saving.isSuccess, navigation, showToast]);
 
   function rejectRecoveryPhrase(): void {
     setValue('target', '');
@@ -44,10 +53,17 @@ export function FavouriteEditorScreen({
   }
 
   function submitForm(): void {
-    if (!isSaving)
-      void handleSubmit((fields) => saving.mutate(fields, { onSuccess: handleSaved }))();
+    if (!isSaving) void handleSubmit((fields) => saving.mutate(fields))();
   }
 
+  if (blockedAction) {
+    return (
+      <DiscardChangesPage
+        onKeepEditing={() => setBlockedAction(undefined)}
+        onDiscard={() => navigation.dispatch(blockedAction)}
+      />
+    );
+  }
   return (
     <SheetPage
       title={favouriteId ? 'Edit Favourite' : 'New Favourite'}

@@ -37,7 +37,7 @@ test('a changed amount becomes the last amount', async () => {
 
   await pressControl('Change amount');
   await pressKeys('1000');
-  await pressControl('Review');
+  await pressControl('Review and pay');
   await pressControl('Pay 1,005 sats');
   await pressControl('Done');
 
@@ -86,4 +86,35 @@ test('rapid presses on Save add one Favourite', async () => {
   expect([...storage.records.values()].filter((record) => record.includes('"Mum"'))).toHaveLength(
     1,
   );
+});
+
+test('leaving the editor asks first, and Keep editing keeps the typed text', async () => {
+  await renderWithFavourite();
+  await fillEditor();
+
+  await pressControl('Back');
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mum');
+});
+
+test('Discard completes the Close that it interrupted', async () => {
+  await renderWithFavourite();
+  await fillEditor();
+  await pressControl('Close');
+
+  await pressControl('Discard');
+
+  expect(screen.queryByLabelText(/^(Discard|Save|Add Favourite)$/)).toBeNull();
+});
+
+test('an unsaved editor does not block the result of a payment link', async () => {
+  const { device, simulator } = await renderWithFavourite();
+  await fillEditor();
+  const invoice = await simulator.createInvoice({ amountSats: 7_692n });
+
+  await device.updateState({ incomingUrl: `lightning:${invoice}` });
+  await pressControl('Pay $5.01');
+
+  await expectText('Paid $5.00');
 });
