@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { spacing } from '../../constants/theme';
 import type { LightningAddress } from '../../services/addresses/lightningAddressService';
 import { ShareableCode } from './ShareableCode';
 
 export function ClaimedAddress({ username, domain }: LightningAddress): ReactNode {
+  const variant = useBreakpoints().isShort ? 'caption' : 'header';
   const address = `${username}@${domain}`;
   // Without the scheme, a phone's camera app would offer to write an email.
   const qrValue = `lightning:${address}`;
@@ -16,15 +18,15 @@ export function ClaimedAddress({ username, domain }: LightningAddress): ReactNod
       <View style={styles.details}>
         {/* Two texts, so that a long address wraps at the @ and not inside the domain. */}
         <View accessible role="group" aria-label={address} style={styles.address}>
-          <Text variant="header" align="center" style={styles.addressPart}>
+          <Text variant={variant} weight="bold" align="center" style={styles.addressPart}>
             {username}
           </Text>
-          <Text variant="header" weight="regular" color="textMuted" style={styles.addressPart}>
+          <Text variant={variant} weight="regular" color="textMuted" style={styles.addressPart}>
             @{domain}
           </Text>
         </View>
         <Text variant="caption" color="textMuted" align="center">
-          Any Lightning wallet can pay this address. Payments arrive in Bitcoin.
+          Any Lightning wallet can pay this address. For Digital Cash, choose Spark.
         </Text>
       </View>
     </ShareableCode>

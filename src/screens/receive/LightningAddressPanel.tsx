@@ -22,7 +22,7 @@ export function LightningAddressPanel({ addressQuery }: LightningAddressPanelPro
         status="neutral"
         icon="at-sign"
         title="Be paid by name"
-        message="Claim a Lightning address that works even while your phone is off. Payments arrive in Bitcoin."
+        message="Claim a Lightning address that works even while your phone is off."
       />
     );
   }

@@ -3,9 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { useLightningAddress } from '../../hooks/useLightningAddress';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { SheetPage } from '../shared/SheetPage';
+import { DestinationLabel } from './DestinationLabel';
 import { LightningAddressPanel } from './LightningAddressPanel';
 import { SparkAddressPanel } from './SparkAddressPanel';
 
@@ -13,13 +15,15 @@ const ADDRESS_TYPES = ['Lightning', 'Spark'] as const;
 
 export function ReceiveScreen({ navigation }: SheetScreenProps<'Receive'>): ReactNode {
   const [selectedType, setSelectedType] = useState<(typeof ADDRESS_TYPES)[number]>('Lightning');
+  const { isShort } = useBreakpoints();
   const addressQuery = useLightningAddress();
-  const canClaim = selectedType === 'Lightning' && addressQuery.data === null;
+  const isLightning = selectedType === 'Lightning';
+  const canClaim = isLightning && addressQuery.data === null;
 
   return (
     <SheetPage
       title="Receive"
-      gap="sm"
+      gap={isShort ? 'xs' : 'md'}
       footer={
         <>
           {canClaim && (
@@ -44,11 +48,8 @@ export function ReceiveScreen({ navigation }: SheetScreenProps<'Receive'>): Reac
           />
         ))}
       </ChipRow>
-      {selectedType === 'Lightning' ? (
-        <LightningAddressPanel addressQuery={addressQuery} />
-      ) : (
-        <SparkAddressPanel />
-      )}
+      <DestinationLabel balances={isLightning ? ['bitcoin'] : ['cash', 'bitcoin']} />
+      {isLightning ? <LightningAddressPanel addressQuery={addressQuery} /> : <SparkAddressPanel />}
     </SheetPage>
   );
 }

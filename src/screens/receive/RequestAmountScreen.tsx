@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { CenteredContent } from '../../components/CenteredContent';
 import { Keypad } from '../../components/Keypad';
 import { TextField } from '../../components/TextField';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { Money } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { sanitizeText } from '../../domain/text/sanitizeText';
@@ -15,6 +16,7 @@ import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
+import { DestinationLabel } from './DestinationLabel';
 
 /** In any script, this many characters fit the 639 bytes of a BOLT11 description. */
 const MAX_NOTE_LENGTH = 140;
@@ -36,6 +38,7 @@ export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmo
     excessLength > 0
       ? `Up to ${MAX_NOTE_LENGTH} characters fit. Remove ${excessLength}.`
       : undefined;
+  const { isShort } = useBreakpoints();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -61,6 +64,7 @@ export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmo
     >
       <CenteredContent gap="xs">
         <SwitchableAmount entry={entry} />
+        {!isShort && <DestinationLabel balances={['bitcoin']} />}
       </CenteredContent>
       {isOffline && (
         <Banner icon="wifi-off" lead="You're offline." message="Connect to create an invoice." />

@@ -11,7 +11,7 @@ export function SparkAddressPanel(): ReactNode {
     <ShareableCode label="Spark address" text={address} qrValue={address}>
       <GroupedAddress address={address} />
       <Text variant="caption" color="textMuted" align="center">
-        Receives Digital Cash and Bitcoin from Twofold and other Spark wallets.
+        Twofold and other Spark wallets can pay this address. You get whichever they send.
       </Text>
     </ShareableCode>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BalanceBadge } from '../../components/BalanceBadge';
 import { Banner } from '../../components/Banner';
 import { DetailRow } from '../../components/DetailRow';
 import { FittedAmount } from '../../components/FittedAmount';
@@ -52,7 +53,11 @@ export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode 
       </ShareableCode>
       <Group>
         <CountdownRow label="Expires in" expiresAtMs={invoice.expiresAtMs} />
-        <DetailRow label="Paid into" value={BALANCE_NAMES.bitcoin} />
+        <DetailRow
+          label="Arrives in"
+          value={BALANCE_NAMES.bitcoin}
+          badge={<BalanceBadge kind="bitcoin" />}
+        />
         {note !== undefined && <MemoRow memo={note} />}
       </Group>
     </>

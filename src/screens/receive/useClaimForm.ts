@@ -5,7 +5,7 @@ import { object } from 'yup';
 
 import { normalizeUsername, usernameSchema } from '../../domain/address/username';
 import { useClaimAddress } from '../../hooks/useLightningAddress';
-import { ApiError } from '../../services/api/apiError';
+import { hasApiErrorCode } from '../../services/api/apiError';
 import { useUsernameAvailability, type UsernameAvailability } from './useUsernameAvailability';
 
 const DEBOUNCE_DELAY_MS = 400;
@@ -28,9 +28,8 @@ interface ClaimForm {
 }
 
 function classifyClaimError(error: Error): ClaimStatus {
-  const code = error instanceof ApiError ? error.code : undefined;
-  if (code === 'username_taken') return 'taken';
-  return code === 'rate_limited' ? 'rate_limited' : 'unreachable';
+  if (hasApiErrorCode(error, 'username_taken')) return 'taken';
+  return hasApiErrorCode(error, 'rate_limited') ? 'rate_limited' : 'unreachable';
 }
 
 export function useClaimForm(): ClaimForm {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { LIGHTNING_ADDRESS_PATH } from '../../domain/payment-input/lnurlCode';
 import { unwrapReply, type ApiClient } from '../api/apiClient';
-import { ApiError } from '../api/apiError';
+import { hasApiErrorCode } from '../api/apiError';
 import type { RecordDefinition } from '../storage/recordFormat';
 import type { RecordStore } from '../storage/recordStore';
 
@@ -30,7 +30,7 @@ export class LightningAddressService {
     try {
       return await this.cacheAddress(await unwrapReply(this.api.GET('/address')));
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'not_found') return null;
+      if (hasApiErrorCode(error, 'not_found')) return null;
       throw error;
     }
   }

@@ -28,3 +28,16 @@ test('reports a copy that failed', async () => {
 
   expect(await screen.findByText(/Couldn't copy/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['Lightning address', 'Arrives in Bitcoin'],
+  ['Spark address', 'Arrives in Digital Cash or Bitcoin'],
+])('labels the %s with "%s"', async (addressType, expected) => {
+  await renderUnlockedApp({ routes: { 'GET /address': ADDRESS } });
+  fireEvent.press(screen.getByLabelText('Receive'));
+  await screen.findByLabelText('sam@twofold.example');
+
+  fireEvent.press(screen.getByLabelText(addressType));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
