@@ -3,6 +3,7 @@ import { createTestWallet } from '../../test-support/testWallet';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createWallet, pastePhrase, pickBackupWords, restartLocked } from '../support/onboarding';
+import { openSetting } from '../support/settings';
 
 test('create and back up', async ({ page, device }) => {
   await device.launchApp({ deviceState: { authenticationResult: 'no_screen_lock' } });
@@ -79,4 +80,49 @@ test('later backup and the app switcher', async ({ page, device }) => {
 
   await device.updateState({ appStatus: 'inactive' });
   await captureScreen(page, 'onboarding/sheet-covered');
+});
+
+test('a crashed screen', async ({ page, device }) => {
+  await device.launchApp();
+  await page.getByText('Spend dollars').waitFor();
+  await page.evaluate(() => {
+    const unsubscribe = window.twofoldDevice.subscribe(() => {
+      unsubscribe();
+      throw new Error('blockCapture failed');
+    });
+  });
+
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'onboarding/crash');
+});
+
+test('a failed deletion', async ({ page, device }) => {
+  await device.launchUnlockedApp();
+  await page.evaluate(() => {
+    Storage.prototype.removeItem = () => {
+      throw new Error('removeItem failed');
+    };
+  });
+
+  await openSetting(page, 'Delete wallet');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByRole('button', { name: 'Delete wallet' }).last().click();
+  await page.getByText("The wallet wasn't deleted").waitFor();
+  await captureScreen(page, 'onboarding/unlock-deletion-failed');
+});
+
+test('a wallet that cannot be stored', async ({ page, device }) => {
+  await device.launchApp();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (this === localStorage) throw new Error('setItem failed');
+      setItem.call(this, key, value);
+    };
+  });
+
+  await page.getByRole('button', { name: 'Create wallet' }).click();
+  await page.getByText("couldn't use this phone's storage").waitFor();
+  await captureScreen(page, 'onboarding/welcome-storage-failed');
 });
