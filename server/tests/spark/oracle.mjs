@@ -20,7 +20,7 @@ function getStoreMethodPath() {
   return `/${SparkServiceDefinition.fullName}/${STORE_METHOD.name}`;
 }
 
-function encodeInvoice({ currency, amountSats, paymentHash, descriptionHash }) {
+function encodeInvoice({ currency, amountSats, paymentHash, descriptionHash, extraTags = [] }) {
   const invoice = bolt11.encode({
     network: { bech32: currency, pubKeyHash: 0x6f, scriptHash: 0xc4, validWitnessVersions: [0] },
     satoshis: amountSats,
@@ -28,6 +28,7 @@ function encodeInvoice({ currency, amountSats, paymentHash, descriptionHash }) {
       { tagName: 'payment_secret', data: '02'.repeat(32) },
       { tagName: 'payment_hash', data: paymentHash },
       { tagName: 'purpose_commit_hash', data: descriptionHash },
+      ...extraTags,
     ],
   });
   return bolt11.sign(invoice, NODE_KEY).paymentRequest;

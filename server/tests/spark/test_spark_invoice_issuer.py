@@ -34,6 +34,17 @@ def decode_store_request(call_oracle, coordinator, operator_keys):
     )
 
 
+def build_route_hint(short_channel_id):
+    hop = {
+        "pubkey": IDENTITY_KEY_HEX,
+        "short_channel_id": short_channel_id,
+        "fee_base_msat": 0,
+        "fee_proportional_millionths": 0,
+        "cltv_expiry_delta": 0,
+    }
+    return {"tagName": "routing_info", "data": [hop]}
+
+
 async def issue_invoice(issuer, amount_sats=1_234):
     return await issuer.issue_invoice(SPARK_ADDRESS, amount_sats, DESCRIPTION_HASH)
 
@@ -100,6 +111,12 @@ async def test_amount_is_verified_with_any_multiplier(issuer, amount_sats, expec
     assert (await issue_invoice(issuer, amount_sats)).startswith(f"lnbcrt{expected_amount}1")
 
 
+async def test_invoice_may_have_a_route_hint(issuer, service_provider):
+    service_provider.invoice_overrides = {"extraTags": [build_route_hint("00" * 8)]}
+
+    assert (await issue_invoice(issuer)).startswith("lnbcrt")
+
+
 @pytest.mark.parametrize(
     "overrides",
     [
@@ -108,6 +125,9 @@ async def test_amount_is_verified_with_any_multiplier(issuer, amount_sats, expec
         {"paymentHash": "00" * 32},
         {"descriptionHash": "00" * 32},
         {"currency": "bc"},
+        {"extraTags": [{"tagName": "payment_hash", "data": "00" * 32}]},
+        {"extraTags": [{"tagName": "fallback_address", "data": {"code": 31, "addressHash": "00"}}]},
+        {"extraTags": [build_route_hint("00" * 8), build_route_hint("f42400f424000001")]},
     ],
 )
 async def test_invoice_with_other_terms_is_withheld(

@@ -42,7 +42,8 @@ class ServiceProviderClient:
     def __init__(self, url: str, identity_key: PrivateKey) -> None:
         self._url = url
         self._identity_key = identity_key
-        self._client = httpx.AsyncClient()
+        # The issuer limits the total time of all its calls.
+        self._client = httpx.AsyncClient(timeout=None)
         self._token_cache = TokenCache(self._fetch_token)
 
     async def request_invoice(self, terms: InvoiceTerms, receiver_key: bytes) -> str:
