@@ -11,7 +11,7 @@ from tests.support.orchestra import ORCHESTRA_URL, build_route
 from twofold.deposits.orchestra import ROUTES_CACHE_LIFETIME, build_deposit_service
 from twofold.deposits.provider import DepositOrder, TokenRoute
 from twofold.errors import ProviderRefusedError, ProviderUnavailableError
-from twofold.top_ups.progress import TopUpStage
+from twofold.top_ups.progress import TopUpProgress, TopUpStage
 
 BSC_ROUTE = TokenRoute("USDT", "bsc", 18, Decimal("0.80"), None)
 ORDER = DepositOrder(uuid4(), BSC_ROUTE, 10**19, SPARK_ADDRESS, refund_address=None)
@@ -131,6 +131,8 @@ async def test_failure_is_a_provider_error(orchestra, orchestra_service, outcome
         ({"status": "delivering"}, TopUpStage.PROCESSING),
         ({"status": "refunding"}, TopUpStage.PROCESSING),
         ({"status": "unknown_status"}, TopUpStage.PROCESSING),
+        ({"status": "completed", "amountOut": "1"}, TopUpStage.PROCESSING),
+        ({"status": "completed", "sparkTxHash": "ab"}, TopUpStage.PROCESSING),
         ({"status": "failed"}, TopUpStage.FAILED),
         ({"status": "fallback_delivered"}, TopUpStage.FAILED),
     ],
@@ -139,3 +141,26 @@ async def test_order_status_maps_to_a_stage(orchestra, orchestra_service, order,
     orchestra.orders_by_quote_id["q_1"] = order
 
     assert (await orchestra_service.get_deposit("q_1")).stage is expected_stage
+
+
+@pytest.mark.parametrize("hash_field", ["sparkTxHash", "destinationTxHash"])
+async def test_transaction_id_is_in_lower_case_as_in_the_sdk(
+    orchestra, orchestra_service, hash_field
+):
+    order = {"status": "completed", "amountIn": "2", "amountOut": "1", hash_field: "AB"}
+    orchestra.orders_by_quote_id["q_1"] = order
+
+    progress = await orchestra_service.get_deposit("q_1")
+
+    assert progress == TopUpProgress(TopUpStage.CREDITED, 2, 1, "ab")
+
+
+async def test_replaced_deposit_has_the_outcome_of_its_successor(orchestra, orchestra_service):
+    orders = [
+        {"status": "unfulfilled", "sourceTxHash": "replaced", "supersededByOperationId": "ord_2"},
+        {"status": "completed", "amountOut": "1", "sparkTxHash": "ab"},
+    ]
+    orchestra.status.side_effect = [httpx.Response(200, json={"order": order}) for order in orders]
+
+    assert (await orchestra_service.get_deposit("q_1")).stage is TopUpStage.CREDITED
+    assert orchestra.status.calls.last.request.url.query == b"id=ord_2"

@@ -11,6 +11,7 @@ from twofold.deposits.orchestra_schemas import (
     DESTINATION_ASSET,
     DESTINATION_CHAIN,
     OrchestraLimits,
+    OrchestraOrder,
     OrchestraQuote,
     OrchestraStatus,
 )
@@ -59,14 +60,21 @@ class OrchestraDepositService:
         return DepositInstructions(quote.quote_id, quote.deposit_address, quote.estimated_out)
 
     async def get_deposit(self, provider_reference: str) -> TopUpProgress:
-        request = self._client.build_request(
-            "GET", "/status", params={"quoteId": provider_reference}
-        )
-        response = await self._send_request(request)
+        order = await self._find_order({"quoteId": provider_reference})
         # A quote has no order until Orchestra detects a deposit.
-        if response.status_code == HTTPStatus.NOT_FOUND:
+        if order is None:
             return TopUpProgress(TopUpStage.AWAITING_PAYMENT)
-        return _parse_response(response, OrchestraStatus).order.build_progress()
+        # If the sender replaces the deposit transaction, another order delivers it.
+        if order.superseded_by_operation_id:
+            order = await self._find_order({"id": order.superseded_by_operation_id}) or order
+        return order.build_progress()
+
+    async def _find_order(self, query: dict[str, str]) -> OrchestraOrder | None:
+        request = self._client.build_request("GET", "/status", params=query)
+        response = await self._send_request(request)
+        if response.status_code == HTTPStatus.NOT_FOUND:
+            return None
+        return _parse_response(response, OrchestraStatus).order
 
     async def _send_request(self, request: httpx.Request) -> httpx.Response:
         try:

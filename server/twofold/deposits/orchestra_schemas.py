@@ -96,15 +96,21 @@ class OrchestraOrder(ApiModel):
     amount_out: int | None = None
     source_tx_hash: str | None = None
     spark_tx_hash: str | None = None
+    destination_tx_hash: str | None = None
+    superseded_by_operation_id: str | None = None
 
     def build_progress(self) -> TopUpProgress:
         stage = STAGE_BY_ORDER_STATUS.get(self.status, TopUpStage.PROCESSING)
         if stage is TopUpStage.AWAITING_PAYMENT:
             # A deposit that was seen and then dropped must not stay in progress for ever.
             return TopUpProgress(TopUpStage.FAILED if self.source_tx_hash else stage)
-        if stage is TopUpStage.CREDITED:
-            return TopUpProgress(stage, self.amount_in, self.amount_out, self.spark_tx_hash)
-        return TopUpProgress(stage, self.amount_in)
+        if stage is not TopUpStage.CREDITED:
+            return TopUpProgress(stage, self.amount_in)
+        transaction_id = self.spark_tx_hash or self.destination_tx_hash
+        if transaction_id is None or self.amount_out is None:
+            # These can appear after the status does, and a credited top-up is not polled again.
+            return TopUpProgress(TopUpStage.PROCESSING, self.amount_in)
+        return TopUpProgress(stage, self.amount_in, self.amount_out, transaction_id.lower())
 
 
 class OrchestraStatus(ApiModel):
