@@ -5,7 +5,9 @@ from unittest.mock import patch
 import pytest
 
 from twofold.cli import load_settings, main
+from twofold.providers import Providers
 from twofold.settings import Settings
+from twofold.spark.spark_invoice_issuer import SparkInvoiceIssuer
 
 ENV_EXAMPLE = (Path(__file__).parent.parent / ".env.example").read_text()
 
@@ -22,6 +24,14 @@ def env_file(tmp_path, monkeypatch):
 @pytest.fixture
 def example_settings(env_file):
     env_file.write_text(ENV_EXAMPLE)
+
+
+@pytest.fixture
+def uvicorn_call(example_settings):
+    """The arguments with which the `api` command starts uvicorn."""
+    with patch("uvicorn.run") as run_server:
+        main(["api"])
+    return run_server.call_args
 
 
 def test_env_example_lists_every_setting():
@@ -78,13 +88,21 @@ def test_migrate_needs_only_the_database_url(env_file):
     migrate_database.assert_called_once_with("postgresql://database.example/twofold")
 
 
-@pytest.mark.usefixtures("example_settings")
-def test_api_listens_on_loopback_with_no_access_log():
-    with patch("uvicorn.run") as run_server:
-        main(["api"])
+def test_api_listens_on_loopback_with_no_access_log(uvicorn_call):
+    options = uvicorn_call.kwargs
 
-    options = run_server.call_args.kwargs
     assert (options["host"], options["port"], options["access_log"]) == ("127.0.0.1", 8000, False)
+
+
+def test_api_forbids_caching_of_every_response(uvicorn_call):
+    assert ("Cache-Control", "no-store") in uvicorn_call.kwargs["headers"]
+
+
+def test_api_has_no_fallback_for_an_unconfigured_provider(uvicorn_call):
+    providers = uvicorn_call.args[0].state.context.providers
+
+    assert isinstance(providers.invoice_issuer, SparkInvoiceIssuer)
+    assert providers == Providers(invoice_issuer=providers.invoice_issuer)
 
 
 @pytest.mark.usefixtures("example_settings")

@@ -74,6 +74,8 @@ def serve_app(app: FastAPI, settings: Settings) -> None:
         host=settings.api_host,
         port=settings.api_port,
         access_log=False,
+        # Phones cache replies on disk, and a cached invoice could not be paid a second time.
+        headers=[("Cache-Control", "no-store")],
         log_config=None,
         # `create_app` applies TRUSTED_PROXIES; uvicorn's default would also trust loopback.
         proxy_headers=False,

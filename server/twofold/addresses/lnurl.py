@@ -16,9 +16,6 @@ from twofold.schemas import ApiModel
 MIN_SENDABLE_SATS = 1
 MAX_SENDABLE_SATS = 10_000_000
 
-# Web wallets call from any origin, and an invoice from a cache could not be paid a second time.
-RESPONSE_HEADERS = {"Access-Control-Allow-Origin": "*", "Cache-Control": "no-store"}
-
 
 class LnurlPayRequest(ApiModel):
     tag: Literal["payRequest"]
@@ -58,7 +55,7 @@ def describe_error(error: ApiError) -> str:
 
 
 class LnurlRoute(APIRoute):
-    """Reports errors in the protocol's own shape, and adds `RESPONSE_HEADERS`."""
+    """Reports errors in the protocol's own shape, and lets web wallets call from any origin."""
 
     def get_route_handler(self) -> RouteHandler:
         handler = super().get_route_handler()
@@ -71,7 +68,7 @@ class LnurlRoute(APIRoute):
                 log_failure(request, error, api_error)
                 body = LnurlErrorResponse(status="ERROR", reason=describe_error(api_error))
                 response = JSONResponse(body.model_dump(), api_error.status_code)
-            response.headers.update(RESPONSE_HEADERS)
+            response.headers["Access-Control-Allow-Origin"] = "*"
             return response
 
         return handle_lnurl_request
