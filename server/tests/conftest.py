@@ -6,6 +6,7 @@ from httpx import ASGITransport, AsyncClient
 from dev.databases import create_temporary_database
 from dev.fake_card_provider import FakeCardProvider
 from dev.fake_deposit_service import FakeDepositService
+from dev.processes import find_free_port
 from dev.signing import WalletAuth
 from tests.support.simulator import StubSimulator
 from tests.support.stubs import StubInvoiceIssuer, StubPriceSource
@@ -125,3 +126,13 @@ def unsigned_client(create_client):
     client = create_client()
     client.auth = None
     return client
+
+
+@pytest.fixture
+def dev_environment(app, database_url, tmp_path):
+    """Gives a dev entry process the database and the fakes' records of `app`, and no simulator."""
+    return {
+        "DATABASE_URL": database_url,
+        "DEV_STATE_DIRECTORY": str(tmp_path),
+        "SIMULATOR_URL": f"http://127.0.0.1:{find_free_port()}",
+    }

@@ -10,9 +10,9 @@ from uuid import uuid4
 import httpx
 import pytest
 
-from dev.processes import POLL_INTERVAL_SEC, STARTUP_TIMEOUT_SEC, start_api, start_module
+from dev.processes import start_api, start_module
 from dev.sample_requests import CLAIM_BODY, DEPOSIT_BODY
-from tests.support.top_ups import list_top_ups
+from tests.support.top_ups import list_top_ups, wait_until_credited
 from twofold.top_ups.progress import TopUpStage
 
 WALLET_COUNT = 40
@@ -52,26 +52,20 @@ class FailoverClient:
         return response.raise_for_status().json()
 
 
-async def wait_until_credited(wallets, expected_count):
-    async with asyncio.timeout(STARTUP_TIMEOUT_SEC):
-        while True:
-            top_ups = [top_up for wallet in wallets for top_up in await list_top_ups(wallet)]
-            if sum(top_up["status"] == "credited" for top_up in top_ups) >= expected_count:
-                return
-            await asyncio.sleep(POLL_INTERVAL_SEC)
-
-
 async def test_killing_an_api_and_a_worker_loses_and_duplicates_no_write(
     workers, apis, create_client, deposit_service
 ):
     wallets = [create_client() for _ in range(WALLET_COUNT)]
+    # Holds some wallets back until after the kill, however quickly the first API answers.
+    semaphore = asyncio.Semaphore(WALLET_COUNT // 2)
 
     async def claim_and_deposit(index, wallet):
         claim_body = CLAIM_BODY | {"username": f"user_{index}"}
-        address, deposit = await asyncio.gather(
-            failover.post_json(wallet.auth, "/address", claim_body),
-            failover.post_json(wallet.auth, "/deposits", DEPOSIT_BODY),
-        )
+        async with semaphore:
+            address, deposit = await asyncio.gather(
+                failover.post_json(wallet.auth, "/address", claim_body),
+                failover.post_json(wallet.auth, "/deposits", DEPOSIT_BODY),
+            )
         await deposit_service.advance_deposit(deposit["depositAddress"], TopUpStage.CREDITED)
         return address, [deposit["id"]]
 

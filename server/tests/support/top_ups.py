@@ -1,6 +1,7 @@
 import asyncio
 from uuid import UUID
 
+from dev.processes import POLL_INTERVAL_SEC, STARTUP_TIMEOUT_SEC
 from tests.support.addresses import SPARK_ADDRESS
 
 
@@ -27,6 +28,15 @@ async def create_deposit(client, **fields):
 async def list_top_ups(client):
     """Returns what is stored. Unlike a status read, this never polls a provider."""
     return (await client.get("/top-ups")).raise_for_status().json()["items"]
+
+
+async def wait_until_credited(wallets, expected_count):
+    async with asyncio.timeout(STARTUP_TIMEOUT_SEC):
+        while True:
+            top_ups = [top_up for wallet in wallets for top_up in await list_top_ups(wallet)]
+            if sum(top_up["status"] == "credited" for top_up in top_ups) >= expected_count:
+                return
+            await asyncio.sleep(POLL_INTERVAL_SEC)
 
 
 async def wait_forever(*_arguments):
