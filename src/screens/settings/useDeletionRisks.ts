@@ -1,4 +1,5 @@
 import { useWalletSettings } from '../../contexts/SessionContext';
+import { isInFlight } from '../../domain/history/transactionAmounts';
 import { BALANCE_KINDS } from '../../domain/money/money';
 import { useLightningAddress } from '../../hooks/useLightningAddress';
 import { useIsOffline, useWalletSnapshot } from '../../hooks/useWalletSnapshot';
@@ -19,7 +20,7 @@ export function useDeletionRisks(): DeletionRisk[] {
   if (holdsMoney) risks.push('holds_money');
   // Offline, a stored balance of zero may predate a receipt.
   else if (!balances || isOffline) risks.push('may_hold_money');
-  if (transactions?.some(({ status }) => status === 'pending')) risks.push('pending_payment');
+  if (transactions?.some(isInFlight)) risks.push('pending_payment');
   if (address) risks.push('has_address');
   return risks;
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
+import { storeRecentTransactions } from '../../../../test-support/storeRecentTransactions';
 import type { BackendRoutes } from '../../../../test-support/stubBackend';
 
 async function openSetting(label: RegExp, routes?: BackendRoutes) {
@@ -45,4 +46,15 @@ test('Delete wallet does not trust a stored balance of zero while offline', asyn
   await device.updateState({ isAirplaneModeOn: true });
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/may still hold money/);
+});
+
+test('Delete wallet warns of a refund that has not arrived', async () => {
+  const { wallet, device } = await renderUnlockedApp({ deviceState: { isAirplaneModeOn: true } });
+  await storeRecentTransactions(wallet, [{ status: 'failed', isRefundPending: true }]);
+  await device.restartApp();
+
+  fireEvent.press(await screen.findByLabelText('Settings'));
+  fireEvent.press(await screen.findByLabelText('Delete wallet'));
+
+  expect(await screen.findByText('A payment is still pending.')).toBeOnTheScreen();
 });
