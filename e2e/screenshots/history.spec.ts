@@ -90,7 +90,6 @@ test('history: refunds and an expired payment', async ({ page, device, simulator
     { ...failure, memo: 'Bakery', status: 'expired' },
   ]);
   await device.launchApp({ storage: wallet.storage, deviceState: { isAirplaneModeOn: true } });
-  await page.getByText('Recent').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'history/refund-rows');
 
   await captureDetails(page, 'Bitcoin to Cash', 'details-refund');

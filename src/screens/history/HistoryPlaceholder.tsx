@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { useIsOffline, useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 
-/** Stands in for a list without rows: it is empty, loading, or was never fetched and cannot be. */
+/** The states of a list without rows: empty, offline before the first sync, or loading. */
 export function HistoryPlaceholder({ skeletonRowCount }: { skeletonRowCount: number }): ReactNode {
   const recentTransactions = useWalletSnapshot('recentTransactions');
   const isOffline = useIsOffline();

@@ -74,6 +74,6 @@ export function listRecordDetails(transaction: Transaction): Detail[] {
     { label: 'Started', value: formatDateAndTime(createdAt) },
     { label: 'Finished', value: settledAt && formatDateAndTime(settledAt) },
     buildIdentifierDetail('Reference', externalRef),
-    buildIdentifierDetail('Proof', preimage),
+    buildIdentifierDetail('Proof of payment', preimage),
   ];
 }

@@ -29,7 +29,8 @@ const STATUS_LABELS: Record<TransactionStatus, StatusLabel> = {
 export function getStatusLabel({ kind, status, isRefundPending }: Transaction): StatusLabel {
   if (isRefundPending) return { text: 'Refund pending', color: 'warning' };
   // A card purchase never expires: history records a cancelled one as `expired`.
-  if (kind === 'card_topup' && status === 'expired')
+  if (kind === 'card_topup' && status === 'expired') {
     return { text: 'Cancelled', color: 'textMuted' };
+  }
   return STATUS_LABELS[status];
 }

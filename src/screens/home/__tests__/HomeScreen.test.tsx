@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
 
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
+import { advanceTime } from '../../../../test-support/advanceTime';
 import { createMemoryKeyValueStore } from '../../../../test-support/memoryKeyValueStore';
 import { renderApp, renderUnlockedApp } from '../../../../test-support/renderApp';
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
@@ -21,10 +22,6 @@ const FUNDS = { cashCents: 24_860n, sats: 1_284_300n };
 
 /** Every visible part of Home contains a `Text`, so its calls are Home's renders. */
 const renderText = jest.spyOn(textModule, 'Text');
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderHome(options: Parameters<typeof renderUnlockedApp>[0] = {}) {
   const app = await renderUnlockedApp({ ...FUNDS, ...options });
