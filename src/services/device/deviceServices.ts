@@ -100,7 +100,7 @@ export interface Sharing {
   shareText: (text: string) => Promise<void>;
   /** Shares `file` from a temporary copy, which is removed a minute after the share sheet closes. */
   shareFile: (file: SharedFile) => Promise<void>;
-  /** Removes the copies that are left when the app is killed before then. Never throws. */
+  /** Removes every temporary copy now, including those of a killed process. Never throws. */
   removeSharedFiles: () => void;
 }
 

@@ -91,6 +91,7 @@ export class Session {
   async deleteWallet(): Promise<void> {
     try {
       await this.close({ status: 'loading' });
+      this.dependencies.device.sharing.removeSharedFiles();
       await this.mutex.runExclusive(() => this.keystore.deleteWallet());
       await this.readStores();
     } catch {

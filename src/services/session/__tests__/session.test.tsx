@@ -106,3 +106,12 @@ test('a failed deletion is reported and leaves a wallet that unlocks', async () 
   await session.unlock();
   expect(session.getState().status).toBe('unlocked');
 });
+
+test('deleting the wallet removes a recent export', async () => {
+  const { session, store } = await createUnlockedSession();
+  store.append('sharedFiles', { name: 'history.csv', mimeType: 'text/csv', content: 'a,b' });
+
+  await session.deleteWallet();
+
+  expect(store.getState().sharedFiles).toEqual([]);
+});
