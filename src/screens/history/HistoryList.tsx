@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useTabCapsuleInset } from '../../components/insets';
@@ -12,6 +12,11 @@ import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { usePullToRefresh } from '../shared/usePullToRefresh';
 import type { RowOptions } from './describeRow';
 import { HistoryRow } from './HistoryRow';
+
+/** FlashList lays out every item that it is given, so the list starts short and doubles at its end. */
+const INITIAL_ROW_LIMIT = 200;
+/** In viewport heights. */
+const END_THRESHOLD = 5;
 
 interface HistoryListProps {
   transactions: Transaction[];
@@ -31,7 +36,11 @@ export const HistoryList = memo(function HistoryList({
   transactions,
   rowOptions,
 }: HistoryListProps): ReactNode {
-  const items = useMemo(() => groupByDay(transactions), [transactions]);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const items = useMemo(
+    () => groupByDay(transactions.slice(0, rowLimit)),
+    [transactions, rowLimit],
+  );
   const startOfTodayMs = useStartOfToday();
   const refreshProps = usePullToRefresh();
   const paddingBottom = useTabCapsuleInset();
@@ -51,12 +60,18 @@ export const HistoryList = memo(function HistoryList({
     [items, rowOptions, startOfTodayMs],
   );
 
+  function extendList(): void {
+    if (rowLimit < transactions.length) setRowLimit(2 * rowLimit);
+  }
+
   return (
     <FlashList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      onEndReached={extendList}
+      onEndReachedThreshold={END_THRESHOLD}
       // FlashList's default would keep a new row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

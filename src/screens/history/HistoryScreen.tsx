@@ -71,7 +71,8 @@ export function HistoryScreen(): ReactNode {
         <RestoreProgress />
       </View>
       {matches.length > 0 ? (
-        // The key starts each new result at its first row.
+        // The key starts each new result at its first row. It also avoids FlashList's
+        // `index out of bounds` error, which a late layout event throws after the data shrinks.
         <HistoryList
           key={JSON.stringify(appliedFilter)}
           transactions={matches}
