@@ -12,8 +12,17 @@ import type { ExternalAction } from './steps';
 const RECEIPT = { sats: 2_000n, usdbBaseUnits: 20_000_000n };
 
 const TOP_UP_FIELDS = {
-  card_topup: { fiatAmount: '20.00', feeFiat: '0.60' },
-  chain_topup: { expectedCredit: '20.00', feeAmount: '0.02', token: 'USDT', chainName: 'Tron' },
+  card_topup: { fiatAmount: '20.00', feeFiat: '0.60', total: '20.60' },
+  chain_topup: {
+    expectedCredit: '20.00',
+    feeAmount: '0.02',
+    token: 'USDT',
+    chain: 'tron',
+    chainName: 'Tron',
+    depositAddress: 'TDeposit',
+    expectedAmount: '20.02',
+    minAmount: '1.00',
+  },
 };
 
 type TopUpKind = keyof typeof TOP_UP_FIELDS;
@@ -40,7 +49,13 @@ export function createNetwork() {
 
   const fetch: typeof globalThis.fetch = async (input, init) => {
     if (!String(input).startsWith(PUBLIC_API_URL)) return simulator.fetch(input, init);
-    const items = topUps.map((row) => ({ ...row, ...TOP_UP_FIELDS[row.kind], status: 'credited' }));
+    const items = topUps.map((row) => ({
+      ...row,
+      ...TOP_UP_FIELDS[row.kind],
+      status: 'credited',
+      updatedAt: row.createdAt,
+      expiresAt: row.createdAt,
+    }));
     return Response.json({ items, nextCursor: null });
   };
 

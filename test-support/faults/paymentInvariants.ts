@@ -72,6 +72,7 @@ export function assertResultsTrue(
     .map(({ quote, result }) => {
       const row = history.find(({ id }) => id === quote.id);
       assert(row || result !== 'transaction', `Missing row: quoteId=${quote.id}`);
+      assert(!row || result !== 'error', `Row after an error: quoteId=${quote.id}`);
       return row?.status;
     });
   const completedCount = statuses.filter((status) => status === 'completed').length;

@@ -41,7 +41,10 @@ export class AttemptSender {
       else await records.attempts.removeRow(attempt.id);
     });
     hasReturned = true;
-    return firstOutcome;
+    // An attempt that could not be removed must expire first, or it could match a retry's transfer.
+    const isLeftInJournal =
+      firstOutcome.status === 'refused' && records.attempts.rows.has(attempt.id);
+    return isLeftInJournal ? { status: 'unknown' } : firstOutcome;
   }
 
   /**

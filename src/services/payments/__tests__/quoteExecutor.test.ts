@@ -150,3 +150,13 @@ test('records nothing when the SDK finds a Spark invoice invalid', async () => {
 
   expect(app.listStoredKeys('journal')).toEqual([]);
 });
+
+test('keeps a refused payment pending if its journal entry cannot be removed', async () => {
+  const { app, executeQuote } = await quoteInvoice();
+  await app.injectFault({ kind: 'refused', operation: 'payLightningInvoice' });
+  jest.spyOn(app.keyValueStore, 'multiRemove').mockRejectedValue(new Error('I/O error'));
+
+  const id = await executeQuote();
+
+  expect(app.findTransaction(id)?.status).toBe('pending');
+});
