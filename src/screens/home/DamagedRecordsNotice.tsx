@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
+import { useDamagedRecordsNotice } from './useDamagedRecordsNotice';
 
 export function DamagedRecordsNotice(): ReactNode {
-  const hasDamagedRecords = useWalletSnapshot('hasDamagedRecords');
-  if (!hasDamagedRecords) return null;
+  const { isVisible, dismissNotice } = useDamagedRecordsNotice();
+  if (!isVisible) return null;
 
   return (
     <Banner
       variant="warning"
       lead="Some saved details can't be read."
       message="Your balances are right, but a note, a name or a pending payment may be missing. Check with the payee before you pay again."
+      action={{ label: 'OK', onPress: dismissNotice }}
     />
   );
 }

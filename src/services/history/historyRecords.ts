@@ -80,9 +80,10 @@ export class HistoryRecords {
     };
   }
 
-  /** Whether a record that the network cannot replace is unreadable. It is left as it is. */
-  get hasDamagedRecords(): boolean {
-    return [this.attempts, this.labels, this.notes].some((table) => table.hasDamagedPages);
+  /** Counts the unreadable records that the network cannot replace. They are left as they are. */
+  get damagedRecordCount(): number {
+    const tables = [this.attempts, this.labels, this.notes];
+    return tables.reduce((sum, table) => sum + table.damagedPageCount, 0);
   }
 
   /** Whether older pages remain to be fetched, as they do after a restore. */

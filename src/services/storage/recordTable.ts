@@ -35,8 +35,12 @@ export class RecordTable<Row extends { id: string }> {
     private readonly definition: TableDefinition<Row>,
   ) {}
 
+  get damagedPageCount(): number {
+    return this.damagedPageIndexes.length;
+  }
+
   get hasDamagedPages(): boolean {
-    return this.damagedPageIndexes.length > 0;
+    return this.damagedPageCount > 0;
   }
 
   /** Reads the stored rows, once. `rows` is empty until then. */

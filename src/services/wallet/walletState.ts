@@ -18,7 +18,7 @@ export interface WalletSnapshot extends WalletSummary {
   /** The last payment that was seen to arrive since unlock. */
   latestReceipt?: Transaction;
   isNetworkReachable: boolean;
-  hasDamagedRecords: boolean;
+  damagedRecordCount: number;
 }
 
 function keepIfEqual<Value>(previous: Value | undefined, next: Value): Value {
@@ -37,7 +37,7 @@ export class WalletState {
     this.snapshot = createObservableStore<WalletSnapshot>({
       ...summary,
       isNetworkReachable: true,
-      hasDamagedRecords: false,
+      damagedRecordCount: 0,
     });
   }
 
@@ -61,7 +61,7 @@ export class WalletState {
         this.snapshot.getValue().recentTransactions,
         recentTransactions,
       ),
-      hasDamagedRecords: records.hasDamagedRecords,
+      damagedRecordCount: records.damagedRecordCount,
     });
     this.publishRestoreProgress();
   }
