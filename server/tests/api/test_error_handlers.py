@@ -1,6 +1,7 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
+from structlog.testing import capture_logs
 
 from twofold.api.dependencies import ReadSession
 
@@ -59,3 +60,11 @@ async def test_invalid_query_is_not_reported_as_an_outage(app, client):
     response = await client.get("/defect")
 
     assert response.status_code == 500
+
+
+@pytest.mark.providers(card_provider=None)
+async def test_unconfigured_provider_is_not_logged_as_a_failure(client):
+    with capture_logs() as log_entries:
+        response = await client.get("/card/countries")
+
+    assert (response.status_code, log_entries) == (503, [])

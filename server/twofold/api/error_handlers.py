@@ -43,7 +43,8 @@ def convert_exception(error: Exception) -> ApiError:
 
 def log_failure(request: Request, error: Exception, api_error: ApiError) -> None:
     """Logs a server-side failure by route name, because a path can hold a username or an id."""
-    if api_error.status_code < 500:
+    # Running without a provider is a supported configuration, and must raise no alert.
+    if api_error.status_code < 500 or api_error.code == "provider_not_configured":
         return
     logger.error(
         "request_failed",
