@@ -50,13 +50,19 @@ test('a late success replaces the cancelled row after the sheet has closed', asy
   await expect(getRecentRows(page)).toHaveText([/Card top-up\+\$50\.00/]);
 });
 
-test('killing the app during checkout cancels the purchase', async ({ page, device }) => {
+test('a purchase stays pending after a restart, until the user cancels it', async ({
+  page,
+  device,
+}) => {
   await device.launchUnlockedApp();
   await startCardPurchase(page, '50');
 
   await device.restartApp();
+  await expect(getRecentRows(page)).toHaveText([/Card top-up.*Pending/]);
+  await getRecentRows(page).click();
+  await page.getByRole('button', { name: 'Cancel top-up' }).click();
 
-  await expect(getRecentRows(page)).toHaveText([/Card top-up.*Cancelled/]);
+  await expect(page.getByRole('heading', { name: 'Top-up cancelled' })).toBeVisible();
 });
 
 test('a declined card adds nothing and can start again', async ({ page, device }) => {

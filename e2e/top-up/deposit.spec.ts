@@ -18,6 +18,15 @@ test('shows the address with its warnings and expected credit', async ({ page, d
   await expect.poll(() => device.getState()).toMatchObject({ clipboardText: depositAddress });
 });
 
+test('counts down 30 minutes on a phone whose clock is 2 hours fast', async ({ page, device }) => {
+  await page.clock.setSystemTime(Date.now() + 2 * 3_600_000);
+  await device.launchUnlockedApp();
+
+  await startDeposit(page, '10');
+
+  await expect(page.getByLabel(/^Expires in, (30|29):\d\d$/)).toBeVisible();
+});
+
 test('survives a restart, reopens from History and is one row after a restore', async ({
   page,
   device,

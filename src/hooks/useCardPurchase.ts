@@ -16,7 +16,7 @@ import type {
   CardQuote,
 } from '../domain/top-up/cardPurchase';
 import { useCreateTopUp, type TopUpCreation } from './useCreateTopUp';
-import { useTopUpStatus } from './useTopUpStatus';
+import { useTopUpStatus, type PolledTopUp } from './useTopUpStatus';
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -44,11 +44,12 @@ export function useCreateCheckout(order: CardOrder): TopUpCreation<CardCheckout>
   return useCreateTopUp(order, (...request) => cards.createCheckout(...request));
 }
 
-export function useCardPurchase(id: string): UseQueryResult<CardPurchase> {
-  const { cards } = useWalletServices();
+export function useCardPurchase(id: string): PolledTopUp<CardPurchase> {
+  const { cards, sync } = useWalletServices();
   return useTopUpStatus({
     queryKey: ['card', 'purchase', id],
-    queryFn: () => cards.fetchPurchase(id),
+    fetchTopUp: () => cards.fetchPurchase(id),
+    readStoredTopUp: async () => (await sync.readStoredTopUp(id))?.purchase,
     intervalMs: POLL_INTERVAL_MS,
   });
 }
@@ -60,16 +61,5 @@ export function useCancelPurchase(id: string): UseMutationResult<void, Error, vo
   return useMutation({
     mutationFn: () => cards.cancelPurchase(id),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['card', 'purchase', id] }),
-  });
-}
-
-/** Runs on unlock. After a failure, it runs again on resume and on reconnection. */
-export function useCancelInterruptedCheckout(): void {
-  const { cards } = useWalletServices();
-  useQuery({
-    queryKey: ['card', 'interrupted-checkout'],
-    queryFn: () => cards.cancelInterruptedCheckout().then(() => null),
-    staleTime: Infinity,
-    notifyOnChangeProps: [],
   });
 }

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useWalletServices } from '../contexts/WalletServicesContext';
 import type { ChainDeposit, DepositOrder, DepositRoute } from '../domain/top-up/chainDeposit';
 import { useCreateTopUp, type TopUpCreation } from './useCreateTopUp';
-import { useTopUpStatus } from './useTopUpStatus';
+import { useTopUpStatus, type PolledTopUp } from './useTopUpStatus';
 
 const POLL_INTERVAL_MS = 10_000;
 const ROUTES_STALE_TIME_MS = 60_000;
@@ -27,11 +27,12 @@ export function useCreateDeposit(order: DepositOrder): TopUpCreation<ChainDeposi
   });
 }
 
-export function useDeposit(id: string): UseQueryResult<ChainDeposit> {
-  const { deposits } = useWalletServices();
+export function useDeposit(id: string): PolledTopUp<ChainDeposit> {
+  const { deposits, sync } = useWalletServices();
   return useTopUpStatus({
     queryKey: ['deposit', id],
-    queryFn: () => deposits.fetchDeposit(id),
+    fetchTopUp: () => deposits.fetchDeposit(id),
+    readStoredTopUp: async () => (await sync.readStoredTopUp(id))?.deposit,
     intervalMs: POLL_INTERVAL_MS,
   });
 }

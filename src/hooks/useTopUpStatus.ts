@@ -2,31 +2,47 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 import { useEffect } from 'react';
 
 import { useWalletServices } from '../contexts/WalletServicesContext';
+import { selectNewerCopy, type TopUpStatus } from '../domain/top-up/topUpStatus';
 import { useRefreshWallet } from './useWalletSync';
 
 interface TopUpStatusOptions<TopUp> {
   queryKey: QueryKey;
-  queryFn: () => Promise<TopUp>;
+  fetchTopUp: () => Promise<TopUp>;
+  readStoredTopUp: () => Promise<TopUp | undefined>;
   intervalMs: number;
 }
 
-/** Polls a top-up until it is credited, which can follow any other status, and keeps History in step. */
-export function useTopUpStatus<TopUp extends { status: string }>({
+export interface PolledTopUp<TopUp> {
+  /** The last known state, which survives a restart and a failure of `query`. */
+  topUp: TopUp | undefined;
+  query: UseQueryResult;
+}
+
+/** Polls a top-up until it is credited, which can follow any other status, and updates History. */
+export function useTopUpStatus<TopUp extends { status: TopUpStatus }>({
+  queryKey,
+  fetchTopUp,
+  readStoredTopUp,
   intervalMs,
-  ...options
-}: TopUpStatusOptions<TopUp>): UseQueryResult<TopUp> {
+}: TopUpStatusOptions<TopUp>): PolledTopUp<TopUp> {
   const { sync } = useWalletServices();
   const refreshWallet = useRefreshWallet();
   const query = useQuery({
-    ...options,
+    queryKey,
+    queryFn: fetchTopUp,
     refetchInterval: ({ state }) => state.data?.status !== 'credited' && intervalMs,
   });
-  const status = query.data?.status;
+  const storedQuery = useQuery({
+    queryKey: ['stored', ...queryKey],
+    queryFn: async () => (await readStoredTopUp()) ?? null,
+    gcTime: 0,
+  });
+  const fetchedStatus = query.data?.status;
 
   useEffect(() => {
     // The top-up is fetched first, so that its delivery is not listed as a separate receipt.
     void sync.refreshTopUps().then(refreshWallet, refreshWallet);
-  }, [status, sync, refreshWallet]);
+  }, [fetchedStatus, sync, refreshWallet]);
 
-  return query;
+  return { topUp: selectNewerCopy<TopUp>(query.data, storedQuery.data ?? undefined), query };
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import { bigintSchema } from '../money/moneySchemas';
+import { cardPurchaseSchema } from '../top-up/cardPurchase';
+import { chainDepositSchema } from '../top-up/chainDeposit';
 import { TRANSACTION_STATUSES } from './transaction';
 
 const LATE_PAYMENT_WINDOW_MS = 60 * 60_000;
@@ -16,6 +18,9 @@ export const topUpSchema = v.object({
   source: v.optional(v.string()),
   /** The transfer that delivered the funds. */
   transferId: v.optional(v.string()),
+  /** One of these, by `kind`: what the status screen shows while the backend is unreachable. */
+  purchase: v.optional(cardPurchaseSchema),
+  deposit: v.optional(chainDepositSchema),
 });
 
 /** A card purchase or chain deposit, as the backend reports it. */

@@ -1,22 +1,30 @@
 import { Mutex } from 'async-mutex';
 
 import { isAwaitingDelivery, type TopUp } from '../../domain/history/topUp';
-import type { TransactionStatus } from '../../domain/history/transaction';
+import type { Transaction, TransactionStatus } from '../../domain/history/transaction';
 import { formatDepositSource } from '../../domain/top-up/chainDeposit';
-import { unwrapReply, type ApiClient } from '../api/apiClient';
-import type { components } from '../api/schema';
+import { listDeliveryCandidates } from '../../domain/top-up/deliveryCandidates';
+import type { ApiClient } from '../api/apiClient';
+import { unwrapTimedReply, type TimedReply } from '../api/timedReply';
 import { decodeDollars } from '../top-ups/dollarAmounts';
+import {
+  decodeDeposit,
+  decodePurchase,
+  type DepositResponse,
+  type PurchaseResponse,
+} from '../top-ups/topUpReplies';
 import type { HistoryRecords } from './historyRecords';
 import { RequestThrottle } from './requestThrottle';
 
-type TopUpResponse =
-  components['schemas']['CardPurchaseResponse'] | components['schemas']['DepositResponse'];
+type TopUpResponse = PurchaseResponse | DepositResponse;
 
 const PAGE_SIZE = 50;
 const PENDING_INTERVAL_MS = 5_000;
 /** Still needed when none is pending: another device can start one, and a late one is still credited. */
 const IDLE_INTERVAL_MS = 2 * 60_000;
 const THROTTLE_KEY = 'top-ups';
+/** A provider can report a delivery some polls after the wallet network does. */
+const MAX_RECEIPT_CHECK_COUNT = 6;
 
 const TRANSACTION_STATUSES: Record<TopUpResponse['status'], TransactionStatus> = {
   in_provider: 'pending',
@@ -29,7 +37,8 @@ const TRANSACTION_STATUSES: Record<TopUpResponse['status'], TransactionStatus> =
   expired: 'expired',
 };
 
-function convertTopUp(response: TopUpResponse): TopUp {
+function decodeTopUp(reply: TimedReply<TopUpResponse>): TopUp {
+  const response = reply.data;
   const isCard = response.kind === 'card_topup';
   return {
     id: response.id,
@@ -40,6 +49,8 @@ function convertTopUp(response: TopUpResponse): TopUp {
     createdAtMs: Date.parse(response.createdAt),
     source: isCard ? undefined : formatDepositSource(response),
     transferId: response.sparkTransactionId ?? undefined,
+    purchase: isCard ? decodePurchase({ ...reply, data: response }) : undefined,
+    deposit: isCard ? undefined : decodeDeposit({ ...reply, data: response }),
   };
 }
 
@@ -49,12 +60,15 @@ export class TopUpSync {
   private readonly pendingThrottle = new RequestThrottle(PENDING_INTERVAL_MS);
   private readonly idleThrottle = new RequestThrottle(IDLE_INTERVAL_MS);
 
+  private readonly checkCountsByReceiptId = new Map<string, number>();
+
   constructor(
     private readonly records: HistoryRecords,
     private readonly api: ApiClient,
   ) {}
 
-  async syncTopUpsIfDue(): Promise<void> {
+  async syncTopUpsIfDue(latestReceipt: Transaction | undefined): Promise<void> {
+    if (latestReceipt) await this.checkReceipt(latestReceipt);
     const nowMs = Date.now();
     const isAnyPending = this.records.topUps
       .listRows()
@@ -72,6 +86,24 @@ export class TopUpSync {
     });
   }
 
+  /** Until its top-up names it, a delivery is a second row. */
+  private async checkReceipt(receipt: Transaction): Promise<void> {
+    const checkCount = this.checkCountsByReceiptId.get(receipt.id) ?? 0;
+    if (checkCount >= MAX_RECEIPT_CHECK_COUNT) return;
+    this.checkCountsByReceiptId.set(receipt.id, checkCount + 1);
+    const candidates = listDeliveryCandidates(this.records.topUps.listRows(), receipt);
+    if (candidates.length === 0) return;
+    // Reading one top-up makes the backend ask its provider. The list can be 15 minutes behind.
+    await Promise.allSettled(
+      candidates.map(({ id, kind }) =>
+        this.api.GET(kind === 'card_topup' ? '/card/{id}' : '/deposits/{id}', {
+          params: { path: { id } },
+        }),
+      ),
+    );
+    await this.syncTopUps();
+  }
+
   /** Pages back until it has reached a known top-up and passed every pending one. */
   private async fetchChangedTopUps(): Promise<TopUp[]> {
     const table = this.records.topUps;
@@ -80,10 +112,12 @@ export class TopUpSync {
     const fetched = new Map<string, TopUp>();
     let cursor: string | undefined;
     do {
-      const page = await unwrapReply(
+      const { data: page, convertToDeviceTimeMs } = await unwrapTimedReply(
         this.api.GET('/top-ups', { params: { query: { cursor, limit: PAGE_SIZE } } }),
       );
-      for (const item of page.items) fetched.set(item.id, convertTopUp(item));
+      for (const data of page.items) {
+        fetched.set(data.id, decodeTopUp({ data, convertToDeviceTimeMs }));
+      }
       const isUpToDate =
         page.items.some(({ id }) => table.rows.has(id)) &&
         pendingTopUps.every(({ id }) => fetched.has(id));

@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import type {
   CardAvailability,
   CardCheckout,
@@ -10,24 +8,13 @@ import type {
 import { unwrapReply, type ApiClient } from '../api/apiClient';
 import { hasApiErrorCode } from '../api/apiError';
 import { unwrapTimedReply } from '../api/timedReply';
-import type { RecordDefinition } from '../storage/recordFormat';
-import type { RecordStore } from '../storage/recordStore';
 import { decodeDollars, encodeDollars } from './dollarAmounts';
 import { decodePurchase } from './topUpReplies';
 
-/** The id of the last purchase whose checkout was opened. */
-const LAST_CHECKOUT_RECORD: RecordDefinition<string | null> = {
-  name: 'last-card-checkout',
-  parse: v.parser(v.nullable(v.string())),
-};
-
 /** Card purchases on the backend. Failures throw `ApiError`. */
 export class CardService {
-  private hasOpenedCheckout = false;
-
   constructor(
     private readonly api: ApiClient,
-    private readonly store: RecordStore,
     private readonly sparkAddress: string,
   ) {}
 
@@ -54,18 +41,15 @@ export class CardService {
     return { feeCents: decodeDollars(feeFiat), totalCents: decodeDollars(total) };
   }
 
-  async createCheckout(order: CardOrder, idempotencyKey: string): Promise<CardCheckout> {
+  createCheckout(order: CardOrder, idempotencyKey: string): Promise<CardCheckout> {
     const body = {
       country: order.countryCode,
       fiatAmount: encodeDollars(order.amountCents),
       sparkAddress: this.sparkAddress,
     };
-    const checkout = await unwrapReply(
+    return unwrapReply(
       this.api.POST('/card/session', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
     );
-    this.hasOpenedCheckout = true;
-    await this.store.writeCache(LAST_CHECKOUT_RECORD, checkout.id);
-    return checkout;
   }
 
   async fetchPurchase(id: string): Promise<CardPurchase> {
@@ -77,13 +61,5 @@ export class CardService {
   /** The backend cancels only a purchase that the provider reports as unpaid. */
   async cancelPurchase(id: string): Promise<void> {
     await unwrapReply(this.api.POST('/card/{id}/cancel', { params: { path: { id } } }));
-  }
-
-  /** Cancels a checkout that was still open when the app last locked or was killed. */
-  async cancelInterruptedCheckout(): Promise<void> {
-    const id = await this.store.readCache(LAST_CHECKOUT_RECORD);
-    if (!id || this.hasOpenedCheckout) return;
-    await this.cancelPurchase(id);
-    if (!this.hasOpenedCheckout) await this.store.writeCache(LAST_CHECKOUT_RECORD, null);
   }
 }

@@ -70,7 +70,7 @@ export async function openWallet(
     lightningAddress,
     favourites: new FavouriteService(store),
     prices: new PriceService(api, store),
-    cards: new CardService(api, store, network.sparkAddress),
+    cards: new CardService(api, network.sparkAddress),
     deposits: new DepositService(api, network.sparkAddress),
     lnurl,
     api,

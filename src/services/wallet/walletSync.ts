@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { TopUp } from '../../domain/history/topUp';
 import { hasErrorCode } from '../../domain/walletError';
 import type { HistoryRecords } from '../history/historyRecords';
 import type { SwapOrderSync } from '../history/swapOrderSync';
@@ -62,8 +63,9 @@ export class WalletSync {
   async refreshHistoryDetails(): Promise<void> {
     const { records, state, topUpSync } = this.options;
     await records.load();
+    const { latestReceipt } = state.snapshot.getValue();
     await Promise.allSettled(
-      [topUpSync.syncTopUpsIfDue(), this.restoreOlderHistory()].map((task) =>
+      [topUpSync.syncTopUpsIfDue(latestReceipt), this.restoreOlderHistory()].map((task) =>
         task.finally(() => state.publishHistory()),
       ),
     );
@@ -73,6 +75,12 @@ export class WalletSync {
   async refreshTopUps(): Promise<void> {
     await this.options.topUpSync.syncTopUps();
     await this.loadStoredHistory();
+  }
+
+  async readStoredTopUp(id: string): Promise<TopUp | undefined> {
+    const { topUps } = this.options.records;
+    await topUps.load();
+    return topUps.rows.get(id);
   }
 
   private async readWalletNetwork(): Promise<void> {

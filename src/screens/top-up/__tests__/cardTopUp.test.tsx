@@ -5,6 +5,7 @@ import { installBackButton } from '../../../../test-support/backButton';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
+import { buildPurchaseResponse } from '../../../../test-support/topUpResponses';
 import { installFakeClock } from '../../../../test-support/walletHarness';
 
 const CHECKOUT_URL = 'https://checkout.example/purchase';
@@ -14,14 +15,13 @@ installFakeClock();
 const pressBack = installBackButton();
 
 async function openCardTopUp(routes?: BackendRoutes, countryCode: string | null = 'US') {
-  const quote = { feeFiat: '1.50', total: '51.50' };
-  const purchase = { ...quote, fiatAmount: '50.00', status: 'in_provider', updatedAt: new Date() };
+  const purchase = buildPurchaseResponse();
   const app = await renderUnlockedApp({
     deviceState: { countryCode },
     routes: {
       'GET /card/countries': { countries: ['US'] },
       'GET /card/limits': { minFiat: '20.00', maxFiat: '2000.00' },
-      'POST /card/quote': quote,
+      'POST /card/quote': { feeFiat: '1.50', total: '51.50' },
       'POST /card/session': { id: 'purchase', url: CHECKOUT_URL },
       'GET /card/purchase': purchase,
       'POST /card/purchase/cancel': () => {
@@ -45,6 +45,7 @@ async function quotePurchase(routes?: BackendRoutes) {
 
 async function openCheckout() {
   const app = await quotePurchase();
+  app.backend.routes['GET /top-ups'] = { items: [app.purchase] };
   await pressControl('Continue');
   await expectText('Card payment');
   await advanceTime(100);
@@ -148,10 +149,49 @@ test('a cancellation that the provider cannot confirm is not shown as cancelled'
   await pressControl('Close');
 
   await expectText(/Can't check for updates/);
-  await expectText('Checking your payment');
+  await expectText('No payment yet');
   backend.routes['POST /card/purchase/cancel'] = cancelPurchase;
   fireEvent.press(screen.getByText('Retry'));
   await expectText('Top-up cancelled');
+});
+
+test.each(['return', 'load_error'] as const)(
+  'browserEvent=%s does not cancel',
+  async (browserEvent) => {
+    const { device, purchase } = await openCheckout();
+
+    await device.updateState({ browserEvent });
+    await advanceTime(5_000);
+
+    await expectText(/don't pay again/);
+    expect(purchase.status).toBe('in_provider');
+  },
+);
+
+test("a lock during a visit to the bank's app leaves the purchase pending", async () => {
+  const { device, purchase } = await openCheckout();
+
+  await device.updateState({ appStatus: 'background' });
+  jest.setSystemTime(Date.now() + 6 * MINUTE_MS);
+  await device.updateState({ appStatus: 'active' });
+  await pressControl(/^Card top-up.*Pending/);
+  await advanceTime(5_000);
+
+  await expectText(/don't pay again/);
+  expect(purchase.status).toBe('in_provider');
+});
+
+test('shows the last status after a restart while the server is unreachable', async () => {
+  const { device, purchase } = await openCheckout();
+  purchase.status = 'processing';
+  await advanceTime(5_000);
+
+  await device.updateState({ isAirplaneModeOn: true });
+  await device.restartApp();
+  await pressControl(/^Card top-up.*Pending/);
+
+  await expectText(/last known status/);
+  await expectText('Processing');
 });
 
 test('says to check later after 60 minutes of processing', async () => {

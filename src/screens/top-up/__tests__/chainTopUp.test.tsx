@@ -4,9 +4,9 @@ import { advanceTime } from '../../../../test-support/advanceTime';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
+import { buildDepositResponse, DEPOSIT_LIFETIME_MS } from '../../../../test-support/topUpResponses';
 import { installFakeClock } from '../../../../test-support/walletHarness';
 
-const LIFETIME_MS = 30 * 60_000;
 const STATUS_ROUTE = 'GET /deposits/deposit';
 const TRON_ROUTE = { token: 'USDT', chain: 'tron', chainName: 'Tron', minAmount: '5.00' };
 const BASE_ROUTE = { token: 'USDC', chain: 'base', chainName: 'Base', minAmount: '1.00' };
@@ -18,16 +18,7 @@ function failRequest(): never {
 }
 
 async function openChainTopUp(routes?: BackendRoutes) {
-  const deposit = {
-    ...TRON_ROUTE,
-    id: 'deposit',
-    status: 'awaiting',
-    depositAddress: `T${'abc'.repeat(11)}`,
-    expectedAmount: '10.00',
-    expectedCredit: '9.99',
-    feeAmount: '0.01',
-    expiresAt: new Date(Date.now() + LIFETIME_MS),
-  };
+  const deposit = buildDepositResponse();
   const app = await renderUnlockedApp({
     routes: {
       'GET /deposits/routes': { routes: [TRON_ROUTE, BASE_ROUTE] },
@@ -50,6 +41,7 @@ async function openAmountStep() {
 
 async function createDeposit() {
   const app = await openAmountStep();
+  app.backend.routes['GET /top-ups'] = { items: [app.deposit] };
   await pressKeys('10');
   await pressControl('Continue');
   await screen.findByTestId('qr-code');
@@ -123,11 +115,25 @@ test('keeps the last status while the server is unreachable, with Retry', async 
   expect(screen.getByText('Added $9.99')).toBeOnTheScreen();
 });
 
+test('after a restart offline, shows a status that changed while the sheet was closed', async () => {
+  const { device, deposit } = await createDeposit();
+  await pressControl('Close');
+  deposit.status = 'detected';
+  await advanceTime(15_000);
+
+  await device.updateState({ isAirplaneModeOn: true });
+  await device.restartApp();
+  await pressControl(/^USDT on Tron.*Pending/);
+
+  await expectText(/last known status/);
+  await expectText('USDT detected');
+});
+
 test('hides an expired address even while the server is unreachable', async () => {
   const { backend } = await createDeposit();
   backend.routes[STATUS_ROUTE] = failRequest;
 
-  jest.setSystemTime(Date.now() + LIFETIME_MS);
+  jest.setSystemTime(Date.now() + DEPOSIT_LIFETIME_MS);
 
   await expectText('Address expired');
   expect(screen.queryByTestId('qr-code')).toBeNull();

@@ -1,44 +1,71 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { useCardPurchase } from '../../../hooks/useCardPurchase';
+import { Button } from '../../../components/Button';
+import { useCancelPurchase, useCardPurchase } from '../../../hooks/useCardPurchase';
 import type { SheetScreenProps } from '../../../navigation/routes';
+import { SheetPage } from '../../shared/SheetPage';
 import { QueryPlaceholder } from '../QueryPlaceholder';
+import { ResultActions } from '../ResultActions';
 import { StaleStatusBanner } from '../StaleStatusBanner';
 import { CheckoutPage } from './CheckoutPage';
 import { PurchaseStatus } from './PurchaseStatus';
 import { useCheckout } from './useCheckout';
 
+const TITLE = 'Card top-up';
+
 export function CardStatusScreen({ route }: SheetScreenProps<'CardStatus'>): ReactNode {
   const { id, checkoutUrl } = route.params;
-  const query = useCardPurchase(id);
-  const purchase = query.data;
-  const hasCheckoutUrl = checkoutUrl !== undefined;
-  const isUnpaid = purchase ? purchase.status === 'in_provider' : hasCheckoutUrl;
-  const checkout = useCheckout({ id, hasCheckoutUrl, isUnpaid });
+  const { topUp: purchase, query } = useCardPurchase(id);
+  const status = purchase?.status ?? 'in_provider';
+  const isUnpaid = status === 'in_provider';
+  const cancellation = useCancelPurchase(id);
+  const hasCancelFailed = isUnpaid && cancellation.isError;
+  const checkout = useCheckout({
+    isPayable: isUnpaid && checkoutUrl !== undefined,
+    onCancel: cancellation.mutate,
+  });
 
   function retryRequests(): void {
-    if (checkout.hasCancelFailed) checkout.retryCancel();
+    if (hasCancelFailed) cancellation.mutate();
     void query.refetch();
   }
 
-  if (hasCheckoutUrl && checkout.isBrowserOpen) {
+  if (checkoutUrl !== undefined && checkout.isBrowserOpen) {
     return (
       <CheckoutPage
         url={checkoutUrl}
-        onReturn={checkout.closeBrowser}
+        onClose={checkout.closeBrowser}
+        onReturn={checkout.handleReturn}
         onLoadError={checkout.handleLoadError}
       />
     );
   }
-  if (!purchase) return <QueryPlaceholder title="Card top-up" subject="status" query={query} />;
+  if (!purchase) return <QueryPlaceholder title={TITLE} subject="status" query={query} />;
 
+  const canStartAgain = status === 'cancelled' || status === 'failed';
   return (
-    <PurchaseStatus purchase={purchase}>
-      {checkout.hasLoadFailed && purchase.status === 'cancelled' && (
-        <Banner variant="danger" message="The payment page didn't load." />
+    <SheetPage
+      title={TITLE}
+      footer={
+        <>
+          <ResultActions restartRoute={canStartAgain ? 'CardAmount' : undefined} />
+          {isUnpaid && (
+            <Button
+              label="Cancel top-up"
+              variant="outline"
+              busy={cancellation.isPending}
+              onPress={() => cancellation.mutate()}
+            />
+          )}
+        </>
+      }
+    >
+      {checkout.hasLoadFailed && (
+        <Banner variant="danger" message="The payment page stopped working." />
       )}
-      {(query.isError || checkout.hasCancelFailed) && <StaleStatusBanner onRetry={retryRequests} />}
-    </PurchaseStatus>
+      {(query.isError || hasCancelFailed) && <StaleStatusBanner onRetry={retryRequests} />}
+      <PurchaseStatus purchase={purchase} />
+    </SheetPage>
   );
 }

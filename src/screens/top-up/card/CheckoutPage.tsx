@@ -7,8 +7,12 @@ import { Text } from '../../../components/Text';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import type { BrowserViewProps } from '../../../services/device/deviceServices';
 
-/** The provider's page in the in-app browser. Close has the same effect as its return link. */
-export function CheckoutPage(browserProps: BrowserViewProps): ReactNode {
+interface CheckoutPageProps extends BrowserViewProps {
+  onClose: () => void;
+}
+
+/** The provider's page in the in-app browser. */
+export function CheckoutPage({ onClose, ...browserProps }: CheckoutPageProps): ReactNode {
   const { browser } = useDependencies().device;
   // iOS's web view scrolls a field above the keyboard. Android's does so only if it is resized.
   const keyboardInset = useKeyboardState(({ height }) => (Platform.OS === 'android' ? height : 0));
@@ -18,7 +22,7 @@ export function CheckoutPage(browserProps: BrowserViewProps): ReactNode {
       <Sheet
         title="Card payment"
         layout="fill"
-        onClose={browserProps.onReturn}
+        onClose={onClose}
         footer={
           keyboardInset === 0 && (
             <Text variant="caption" color="textMuted" align="center">

@@ -8,8 +8,6 @@ import {
   type CardStage,
 } from '../../../domain/top-up/cardPurchase';
 import { useClockValue } from '../../../hooks/useClockValue';
-import { SheetPage } from '../../shared/SheetPage';
-import { ResultActions } from '../ResultActions';
 import { TopUpSummary, type TopUpSummaryProps } from '../TopUpSummary';
 import { useTopUpFormat } from '../useTopUpFormat';
 
@@ -18,8 +16,8 @@ const CLOCK_INTERVAL_MS = 1_000;
 const SUMMARIES: Record<Exclude<CardStage, 'credited'>, TopUpSummaryProps> = {
   in_provider: {
     status: 'pending',
-    title: 'Checking your payment',
-    message: 'Asking the card provider whether you paid.',
+    title: 'No payment yet',
+    message: "If you paid, or approved it with your bank, don't pay again.",
   },
   processing: {
     status: 'pending',
@@ -44,25 +42,14 @@ const SUMMARIES: Record<Exclude<CardStage, 'credited'>, TopUpSummaryProps> = {
   },
 };
 
-interface PurchaseStatusProps {
-  purchase: CardPurchase;
-  /** Banners above the summary. */
-  children: ReactNode;
-}
-
-export function PurchaseStatus({ purchase, children }: PurchaseStatusProps): ReactNode {
+export function PurchaseStatus({ purchase }: { purchase: CardPurchase }): ReactNode {
   const { formatDollars } = useTopUpFormat();
   const stage = useClockValue((nowMs) => getCardStage(purchase, nowMs), CLOCK_INTERVAL_MS);
   const amount = formatDollars(purchase.amountCents);
-  const canStartAgain = stage === 'cancelled' || stage === 'failed';
   const isPaid = purchase.status === 'processing' || purchase.status === 'credited';
 
   return (
-    <SheetPage
-      title="Card top-up"
-      footer={<ResultActions restartRoute={canStartAgain ? 'CardAmount' : undefined} />}
-    >
-      {children}
+    <>
       {stage === 'credited' ? (
         <TopUpSummary status="success" title={`Added ${amount}`} message="to Digital Cash" />
       ) : (
@@ -75,6 +62,6 @@ export function PurchaseStatus({ purchase, children }: PurchaseStatusProps): Rea
           <DetailRow label="Charged to card" value={formatDollars(purchase.totalCents)} bold />
         </Group>
       )}
-    </SheetPage>
+    </>
   );
 }

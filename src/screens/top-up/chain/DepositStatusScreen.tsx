@@ -64,12 +64,12 @@ function DepositPage({ deposit, banner }: DepositPageProps): ReactNode {
 }
 
 export function DepositStatusScreen({ route }: SheetScreenProps<'DepositStatus'>): ReactNode {
-  const query = useDeposit(route.params.id);
-  if (!query.data) return <QueryPlaceholder title="Top-up" subject="status" query={query} />;
+  const { topUp: deposit, query } = useDeposit(route.params.id);
+  if (!deposit) return <QueryPlaceholder title="Top-up" subject="status" query={query} />;
 
   return (
     <DepositPage
-      deposit={query.data}
+      deposit={deposit}
       banner={query.isError && <StaleStatusBanner onRetry={() => void query.refetch()} />}
     />
   );

@@ -1,25 +1,15 @@
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
+import {
+  buildDepositResponse,
+  buildPurchaseResponse,
+} from '../../../../test-support/topUpResponses';
 import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 
-const COMMON_FIELDS = { createdAt: '2027-01-01T12:00:00Z', sparkTransactionId: null };
-const PURCHASE = {
-  ...COMMON_FIELDS,
-  id: 'purchase',
-  kind: 'card_topup',
-  fiatAmount: '50.00',
-  feeFiat: '1.50',
-};
-const DEPOSIT = {
-  ...COMMON_FIELDS,
-  id: 'deposit',
-  kind: 'chain_topup',
-  token: 'USDT',
-  chainName: 'Tron',
-  expectedCredit: '9.99',
-  feeAmount: '0.01',
-};
+const CREATED_AT_MS = Date.now() - 2 * 3_600_000;
+const PURCHASE = buildPurchaseResponse(CREATED_AT_MS);
+const DEPOSIT = buildDepositResponse(CREATED_AT_MS);
 
 async function openWalletWithTopUps(items: object[], funds = {}) {
   const app = await openWalletHarness(funds);
@@ -114,4 +104,38 @@ test('keeps polling a purchase that was just cancelled', async () => {
   await app.advanceTime(5_000);
 
   expect(app.listTransactions()).toMatchObject([{ status: 'pending' }]);
+});
+
+test.each([
+  ['cancelled', PURCHASE, 'GET /card/purchase'],
+  ['expired', DEPOSIT, 'GET /deposits/deposit'],
+  ['awaiting', DEPOSIT, 'GET /deposits/deposit'],
+] as const)(
+  'merges the delivery of a top-up listed as %s in one poll',
+  async (status, response, route) => {
+    const topUp = { ...response, status };
+    const app = await openWalletWithTopUps([topUp]);
+    app.backend.routes[route] = () =>
+      Object.assign(topUp, {
+        status: 'credited',
+        sparkTransactionId: app.getSnapshot().latestReceipt?.id,
+      });
+
+    await app.control.fundWallet({ wallet: app.wallet, usdbBaseUnits: 9_990_000n });
+    await app.advanceTime(1_000);
+
+    expect(app.listTransactions()).toMatchObject([{ id: topUp.id, status: 'completed' }]);
+  },
+);
+
+test('stops checking a receipt that no top-up delivered', async () => {
+  const app = await openWalletWithTopUps([{ ...DEPOSIT, status: 'expired' }]);
+  await app.control.fundWallet({ wallet: app.wallet, usdbBaseUnits: 1_000_000n });
+  await app.settleWallet();
+  await app.settleWallet();
+  app.backend.requests.length = 0;
+
+  await app.settleWallet();
+
+  expect(app.backend.requests).toEqual([]);
 });
