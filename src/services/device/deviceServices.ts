@@ -83,7 +83,7 @@ export interface ScreenProtection {
   blockCapture: () => () => void;
 }
 
-export interface Region {
+interface Region {
   /** ISO 3166 alpha-2, or null if the device names no region. */
   getCountryCode: () => string | null;
   /** BCP 47, such as `en-GB`. */
@@ -104,7 +104,7 @@ export interface Sharing {
   removeSharedFiles: () => void;
 }
 
-export interface Clipboard {
+interface Clipboard {
   readText: () => Promise<string>;
   writeText: (text: string) => Promise<void>;
 }
