@@ -56,7 +56,9 @@ test('a refunded conversion is a failed row, with the money back', async ({
   await typeAmount(page, '5');
   await page.getByRole('button', { name: 'Confirm' }).click();
 
-  await expect(page.getByText("Couldn't convert $5.00. It returns to Digital Cash.")).toBeVisible();
+  await expect(
+    page.getByText("Couldn't convert $5.00. Check History for the refund."),
+  ).toBeVisible();
   await expect(getRecentRows(page)).toHaveText([/Cash to Bitcoin.*Failed/, /Received/]);
   await expectBalances(page, { cash: '$20.00', bitcoin: '0 sats' });
   expect(await wallet.getBalances()).toEqual({ cashCents: 2_000n, sats: 0n });

@@ -24,7 +24,7 @@ export function useConversionToasts(): (transactionId: string, quote: Conversion
       playHaptic(status === 'completed' ? 'success' : 'failure');
       if (status === 'completed') showToast(`Converted ${amount} to ${BALANCE_NAMES[to]}`);
       else if (status === 'expired') showToast('The conversion expired. Check History.', 'danger');
-      else showToast(`Couldn't convert ${amount}. It returns to ${BALANCE_NAMES[from]}.`, 'danger');
+      else showToast(`Couldn't convert ${amount}. Check History for the refund.`, 'danger');
     }
 
     showToast(`Converting ${amount} to ${BALANCE_NAMES[to]}`, 'neutral');

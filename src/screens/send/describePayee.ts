@@ -39,5 +39,6 @@ export function describePayee(
 /** Names the payee in one line that can follow "to". */
 export function formatPayeeLabel(payee: Payee): string {
   const { address } = describePayee(payee);
-  return 'invoice' in payee.destination ? `invoice ${address}` : shortenCounterparty(address);
+  if ('invoice' in payee.destination) return `invoice …${address.slice(-INVOICE_SUFFIX_LENGTH)}`;
+  return shortenCounterparty(address);
 }

@@ -1,4 +1,6 @@
+import { BALANCE_NAMES } from '../../constants/balanceNames';
 import type { Transaction } from '../../domain/history/transaction';
+import { getCrossBalanceRefund } from '../../domain/history/transactionAmounts';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import { getPaymentAmounts } from '../../domain/payments/paymentAmounts';
 
@@ -22,12 +24,14 @@ const PENDING_NOTICE = {
 /** `expired` is inferred from the absence of a transfer, which the network can still list later. */
 const EXPIRED_NOTICE = {
   lead: 'It was probably never sent.',
-  message: 'The network has no record of it so far. Check with the payee before you pay again.',
+  message: 'To be sure, check with the payee before you pay again.',
 };
 
 function describeRefund(transaction: Transaction, format: MoneyFormat): string {
   const { fee } = getPaymentAmounts(transaction);
   if (transaction.isRefundPending) return "Your refund hasn't arrived yet. Follow it in History.";
+  const refund = getCrossBalanceRefund(transaction);
+  if (refund) return `Your money came back as ${BALANCE_NAMES[refund.kind]}.`;
   if (fee.amountMinor > 0n) return `Your money is back, less a ${formatMoney(fee, format)} fee.`;
   return 'You still have your money.';
 }

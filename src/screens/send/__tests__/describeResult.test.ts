@@ -37,6 +37,12 @@ test('names the fee that a refund left out', () => {
   expect(describePayment({ feeMinor: 2n }).notice.message).toMatch(/less a \$0.02 fee/);
 });
 
+test('names a refund into the other balance', () => {
+  const { notice } = describePayment({ changeUnits: { cash: -5_000_000n, bitcoin: 7_690n } });
+
+  expect(notice.message).toBe('Your money came back as Bitcoin.');
+});
+
 test('does not claim that an expired payment was not made', () => {
   expect(describePayment({ status: 'expired' })).toMatchObject({
     status: 'neutral',
