@@ -194,6 +194,19 @@ test('shows the last status after a restart while the server is unreachable', as
   await expectText('Processing');
 });
 
+test('an open checkout does not block the result of a payment link', async () => {
+  const { device, simulator, wallet, purchase } = await openCheckout();
+  await wallet.addFunds({ sats: 5_000n });
+  await advanceTime(10_000);
+  const invoice = await simulator.createInvoice({ amountSats: 1_000n });
+
+  await device.updateState({ incomingUrl: `lightning:${invoice}` });
+  await pressControl(/^Pay\b/);
+
+  expect(await screen.findByLabelText('Done')).toBeOnTheScreen();
+  expect(purchase.status).toBe('in_provider');
+});
+
 test('says to check later after 60 minutes of processing', async () => {
   const { purchase } = await openCheckout();
   purchase.status = 'processing';
