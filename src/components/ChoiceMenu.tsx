@@ -7,12 +7,15 @@ import { Group } from './Group';
 import { useBottomInset } from './insets';
 import { NavigationBar } from './NavigationBar';
 import { SlidingPanel } from './SlidingPanel';
+import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { WindowCover } from './WindowCover';
 
 interface ChoiceMenuProps<Value> {
   visible: boolean;
   title: string;
+  /** Shown under the options. */
+  hint?: string;
   options: readonly (Omit<ChoiceRowProps, 'selected' | 'onPress'> & { value: Value })[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
@@ -24,6 +27,7 @@ interface ChoiceMenuProps<Value> {
 export function ChoiceMenu<Value>({
   visible,
   title,
+  hint,
   options,
   selectedValue,
   onSelect,
@@ -67,6 +71,11 @@ export function ChoiceMenu<Value>({
                 />
               ))}
             </Group>
+            {hint !== undefined && (
+              <Text variant="caption" color="textMuted">
+                {hint}
+              </Text>
+            )}
           </ScrollView>
         </SlidingPanel>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
@@ -81,5 +90,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, flexDirection: 'column-reverse', overflow: 'hidden' },
   dismissArea: { flex: 1 },
   panel: { maxHeight: '85%' },
-  options: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  options: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -49,7 +49,6 @@ export function createFakeDevice({
     connectivity: store.observe((state) => !state.isAirplaneModeOn),
     appStatus: store.observe((state) => state.appStatus),
     fontScale: store.observe((state) => state.fontScale),
-    readUptimeMs: () => performance.now() + store.getState().sleepDurationMs,
   };
 }
 

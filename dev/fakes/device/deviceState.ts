@@ -24,8 +24,6 @@ interface DeviceInputs {
   fontScale: number;
   initialUrl: string | null;
   appStatus: AppStatus;
-  /** Total time asleep. It counts as uptime, and `performance.now()` omits it. */
-  sleepDurationMs: number;
   isAirplaneModeOn: boolean;
   clipboardText: string;
 }
@@ -66,7 +64,6 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   fontScale: 1,
   initialUrl: null,
   appStatus: 'active',
-  sleepDurationMs: 0,
   isAirplaneModeOn: false,
   clipboardText: '',
 

@@ -7,6 +7,7 @@ import { NavigationRow } from '../../components/NavigationRow';
 interface ChoiceMenuRowProps<Value> {
   icon: IconName;
   label: string;
+  hint?: string;
   options: readonly { value: Value; label: string; description?: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;

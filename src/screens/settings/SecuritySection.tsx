@@ -42,6 +42,7 @@ export function SecuritySection(): ReactNode {
       <ChoiceMenuRow
         icon="lock"
         label="Lock after"
+        hint="Twofold can lock sooner if your phone goes to sleep."
         options={LOCK_TIMEOUT_OPTIONS}
         selectedValue={lockTimeoutSec}
         onSelect={saveLockTimeout}

@@ -13,7 +13,6 @@ import { scanner } from './scanner';
 import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
-import { readUptimeMs } from './uptime';
 
 /** The phone's own services. Call it once: the observers last as long as the process. */
 export function createDeviceServices(): DeviceServices {
@@ -26,7 +25,6 @@ export function createDeviceServices(): DeviceServices {
     screenProtection,
     sharing,
     links,
-    readUptimeMs,
     region: {
       getCountryCode: () => getLocales()[0].regionCode,
       getLanguageTag: () => getLocales()[0].languageTag,

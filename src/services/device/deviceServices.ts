@@ -139,6 +139,4 @@ export interface DeviceServices {
   appStatus: ObservableValue<AppStatus>;
   /** The system text size, not clamped. */
   fontScale: ObservableValue<number>;
-  /** The time since boot, including sleep. The user cannot set this clock. */
-  readUptimeMs: () => number;
 }

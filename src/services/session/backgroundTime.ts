@@ -1,8 +1,11 @@
 import type { DeviceServices, Unsubscribe } from '../device/deviceServices';
 
+/** Allows for the small corrections that network time makes. */
+const CLOCK_TOLERANCE_MS = 2_000;
+
 interface ClockReading {
   wallMs: number;
-  uptimeMs: number;
+  monotonicMs: number;
 }
 
 /**
@@ -10,13 +13,13 @@ interface ClockReading {
  * meanwhile. `inactive` does not count as background.
  */
 export function watchBackgroundTime(
-  { appStatus, readUptimeMs }: Pick<DeviceServices, 'appStatus' | 'readUptimeMs'>,
+  appStatus: DeviceServices['appStatus'],
   onReturn: (elapsedMs: number) => void,
 ): Unsubscribe {
   let backgroundStart: ClockReading | undefined;
 
   function handleStatusChange(): void {
-    const now = { wallMs: Date.now(), uptimeMs: readUptimeMs() };
+    const now = { wallMs: Date.now(), monotonicMs: performance.now() };
     if (appStatus.getValue() === 'background') {
       backgroundStart ??= now;
     } else if (backgroundStart) {
@@ -30,9 +33,16 @@ export function watchBackgroundTime(
   return appStatus.subscribe(handleStatusChange);
 }
 
-/** Setting the wall clock, in either direction, can only lengthen the result. */
+/**
+ * The user can set the wall clock, and the monotonic clock stops while the phone sleeps. If they
+ * disagree, neither can be trusted, and the result is Infinity.
+ */
 function measureElapsedMs(start: ClockReading, end: ClockReading): number {
-  return Math.max(end.uptimeMs - start.uptimeMs, Math.abs(end.wallMs - start.wallMs));
+  const wallElapsedMs = end.wallMs - start.wallMs;
+  const monotonicElapsedMs = end.monotonicMs - start.monotonicMs;
+  return Math.abs(wallElapsedMs - monotonicElapsedMs) > CLOCK_TOLERANCE_MS
+    ? Infinity
+    : wallElapsedMs;
 }
 
 export async function waitForForeground(appStatus: DeviceServices['appStatus']): Promise<void> {

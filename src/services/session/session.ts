@@ -138,7 +138,7 @@ export class Session {
       this.state.setValue({ status: 'locked' });
       throw error;
     }
-    this.stopLockTimer = watchBackgroundTime(this.dependencies.device, (elapsedMs) =>
+    this.stopLockTimer = watchBackgroundTime(this.dependencies.device.appStatus, (elapsedMs) =>
       this.lockIfTimedOut(elapsedMs),
     );
   }

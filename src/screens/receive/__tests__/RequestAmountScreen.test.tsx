@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { installClockOffsets } from '../../../../test-support/clockOffsets';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 
 type App = Awaited<ReturnType<typeof renderUnlockedApp>>;
@@ -22,11 +23,7 @@ async function shareInvoice({ device }: App) {
   return device.getState().sharedTexts.at(-1)!;
 }
 
-function advanceClock(minutes: number) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
-}
-
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+const { advanceClock } = installClockOffsets();
 
 test('keeps a note that is too long, and says how much to remove', async () => {
   await enterAmount();
@@ -51,7 +48,7 @@ test('does not convert dollars at a stale price', async () => {
   await enterAmount();
   fireEvent.press(await screen.findByLabelText(/Enter in dollars/));
 
-  advanceClock(11);
+  advanceClock(11 * 60_000);
   fireEvent.press(screen.getByLabelText('5'));
 
   expect(screen.getByText('The bitcoin price is out of date.')).toBeOnTheScreen();
@@ -86,7 +83,7 @@ test('shows a payment that is seen only after the expiry', async () => {
   await app.device.updateState({ isAirplaneModeOn: true });
   await app.simulator.payInvoice({ invoice });
   await app.simulator.settlePayments();
-  advanceClock(61);
+  advanceClock(61 * 60_000);
   await screen.findByText('Invoice expired');
 
   await app.device.updateState({ isAirplaneModeOn: false });

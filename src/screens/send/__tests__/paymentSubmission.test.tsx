@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { InvoiceOptions } from '../../../../dev/simulator/ledger/invoices';
+import { installClockOffsets } from '../../../../test-support/clockOffsets';
 import { installBackButton } from '../../../../test-support/backButton';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import {
@@ -25,11 +26,7 @@ async function confirmInvoice(options: InvoiceOptions = {}, routes?: BackendRout
   return { ...app, invoice, payButton, getAttemptCount };
 }
 
-function advanceClock(offsetMs: number) {
-  const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
-}
-
+const { advanceClock } = installClockOffsets();
 const pressBack = installBackButton();
 
 afterEach(() => jest.restoreAllMocks());

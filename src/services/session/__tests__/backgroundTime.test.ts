@@ -5,7 +5,7 @@ import { watchBackgroundTime } from '../backgroundTime';
 function startWatching(initialStatus: AppStatus = 'active') {
   const appStatus = createObservableStore(initialStatus);
   const onReturn = jest.fn();
-  watchBackgroundTime({ appStatus, readUptimeMs: () => performance.now() }, onReturn);
+  watchBackgroundTime(appStatus, onReturn);
   return { setStatus: appStatus.setValue, onReturn };
 }
 
@@ -35,15 +35,15 @@ test('does not count time under a system prompt', () => {
 });
 
 test.each([
-  ['back to just after the app left', -590_000, 600_000],
-  ['back to before the app left', -3_600_000, 3_000_000],
-  ['forward', 60_000, 660_000],
-])('a clock that was set %s does not shorten the time', (_name, clockChangeMs, expectedMs) => {
+  ['the clock was set back to just after the app left', 600_000, -590_000],
+  ['the clock was set back to before the app left', 600_000, -3_600_000],
+  ['the phone slept, which stops the monotonic clock', 5_000, 60_000],
+])('reports Infinity if %s', (_name, awakeMs, wallClockChangeMs) => {
   const { setStatus, onReturn } = startWatching('background');
-  jest.advanceTimersByTime(600_000);
-  jest.setSystemTime(Date.now() + clockChangeMs);
+  jest.advanceTimersByTime(awakeMs);
+  jest.setSystemTime(Date.now() + wallClockChangeMs);
 
   setStatus('active');
 
-  expect(onReturn).toHaveBeenCalledWith(expectedMs);
+  expect(onReturn).toHaveBeenCalledWith(Infinity);
 });
