@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { createObservableStore, type ObservableStore } from '../services/device/observableStore';
+import { createObservableStore, type ObservableStore } from '../services/observableStore';
 import { useDependencies } from './DependenciesContext';
 
 const IncomingLinkContext = createContext<ObservableStore<string | null> | null>(null);

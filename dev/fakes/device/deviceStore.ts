@@ -1,4 +1,4 @@
-import type { ObservableValue, Unsubscribe } from '../../../src/services/device/deviceServices';
+import type { ObservableValue, Unsubscribe } from '../../../src/services/observableStore';
 import { DEFAULT_DEVICE_STATE, type DeviceEvents, type DeviceState } from './deviceState';
 
 type ListKey = {

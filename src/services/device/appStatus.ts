@@ -1,7 +1,7 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppStatus, ObservableValue } from './deviceServices';
-import { createObservableStore } from './observableStore';
+import { createObservableStore, type ObservableValue } from '../observableStore';
+import type { AppStatus } from './deviceServices';
 
 let openPromptCount = 0;
 

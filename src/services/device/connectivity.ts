@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import type { ObservableValue } from './deviceServices';
-import { createObservableStore } from './observableStore';
+import { createObservableStore, type ObservableValue } from '../observableStore';
 
 export function observeConnectivity(): ObservableValue<boolean> {
   const isConnected = createObservableStore(true);

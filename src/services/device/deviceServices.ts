@@ -1,13 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export type Unsubscribe = () => void;
-
-/** A device value in the shape that `useSyncExternalStore` reads. */
-export interface ObservableValue<Value> {
-  getValue: () => Value;
-  subscribe: (onChange: () => void) => Unsubscribe;
-}
+import type { ObservableValue, Unsubscribe } from '../observableStore';
 
 /** Items are readable only on this device, while it is unlocked. On iOS they survive an uninstall. */
 export interface SecureStorage {

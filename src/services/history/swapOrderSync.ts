@@ -3,9 +3,9 @@ import { getNewestTimeMs, type Transfer } from '../../domain/history/transfer';
 import type { Attempt, SwapQuote } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { SwapOrders } from '../spark/orchestra/swapOrders';
+import { RequestThrottle } from '../timing/requestThrottle';
+import { StallDetector } from '../timing/stallDetector';
 import type { HistoryRecords } from './historyRecords';
-import { RequestThrottle } from './requestThrottle';
-import { StallDetector } from './stallDetector';
 
 /** Orchestra allows one status request for an order in this time. */
 const STATUS_INTERVAL_MS = 3_000;

@@ -6,6 +6,7 @@ import { formatDepositSource } from '../../domain/top-up/chainDeposit';
 import { listDeliveryCandidates } from '../../domain/top-up/deliveryCandidates';
 import type { ApiClient } from '../api/apiClient';
 import { unwrapTimedReply, type TimedReply } from '../api/timedReply';
+import { RequestThrottle } from '../timing/requestThrottle';
 import { decodeDollars } from '../top-ups/dollarAmounts';
 import {
   decodeDeposit,
@@ -14,7 +15,6 @@ import {
   type PurchaseResponse,
 } from '../top-ups/topUpReplies';
 import type { HistoryRecords } from './historyRecords';
-import { RequestThrottle } from './requestThrottle';
 
 type TopUpResponse = PurchaseResponse | DepositResponse;
 

@@ -1,4 +1,4 @@
-import { runWithTimeout } from './runWithTimeout';
+import { runWithTimeout } from '../timing/runWithTimeout';
 
 /** Returns a `fetch` that rejects with `TimeoutError` unless the whole body arrives in `timeoutMs`. */
 export function withTimeout(baseFetch: typeof fetch, timeoutMs: number): typeof fetch {

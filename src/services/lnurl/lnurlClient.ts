@@ -10,7 +10,7 @@ import { hasStatus, parseResponseBody } from '../../domain/lnurl/parseResponseBo
 import type { JsonObject } from '../../domain/lnurl/responseFields';
 import type { Network } from '../../domain/network';
 import { readLimitedText } from '../http/readLimitedText';
-import { runWithTimeout } from '../http/runWithTimeout';
+import { runWithTimeout } from '../timing/runWithTimeout';
 import { LnurlError } from './lnurlError';
 
 interface LnurlClientOptions {

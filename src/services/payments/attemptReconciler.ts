@@ -1,9 +1,9 @@
 import type { Transfer } from '../../domain/history/transfer';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { HistoryRecords } from '../history/historyRecords';
-import { RequestThrottle } from '../history/requestThrottle';
-import { StallDetector } from '../history/stallDetector';
 import type { SparkConnection } from '../spark/sparkConnection';
+import { RequestThrottle } from '../timing/requestThrottle';
+import { StallDetector } from '../timing/stallDetector';
 import type { AttemptSender } from './attemptSender';
 
 const RESUME_INTERVAL_MS = 10_000;

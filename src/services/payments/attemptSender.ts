@@ -1,9 +1,9 @@
 import { getPlanTotalUnits, type Attempt } from '../../domain/payments/attempt';
 import type { HistoryRecords } from '../history/historyRecords';
-import { runWithTimeout } from '../http/runWithTimeout';
 import type { SwapOrders } from '../spark/orchestra/swapOrders';
 import { sendTransfer, type SendOutcome } from '../spark/sendTransfer';
 import type { SparkClient } from '../spark/sparkSdk';
+import { runWithTimeout } from '../timing/runWithTimeout';
 import type { BalanceSync } from '../wallet/balanceSync';
 
 /** The SDK's sends have no timeout. After this one, a send goes on as a pending transaction. */

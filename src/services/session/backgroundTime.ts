@@ -1,12 +1,9 @@
-import type { DeviceServices, Unsubscribe } from '../device/deviceServices';
+import type { DeviceServices } from '../device/deviceServices';
+import type { Unsubscribe } from '../observableStore';
+import { type ClockReading, readClocks } from '../timing/clockReading';
 
 /** Allows for the small corrections that network time makes. */
 const CLOCK_TOLERANCE_MS = 2_000;
-
-interface ClockReading {
-  wallMs: number;
-  monotonicMs: number;
-}
 
 /**
  * Reports, on each return from the background, how long the app was there: timers do not run
@@ -19,7 +16,7 @@ export function watchBackgroundTime(
   let backgroundStart: ClockReading | undefined;
 
   function handleStatusChange(): void {
-    const now = { wallMs: Date.now(), monotonicMs: performance.now() };
+    const now = readClocks();
     if (appStatus.getValue() === 'background') {
       backgroundStart ??= now;
     } else if (backgroundStart) {
@@ -33,10 +30,7 @@ export function watchBackgroundTime(
   return appStatus.subscribe(handleStatusChange);
 }
 
-/**
- * The user can set the wall clock, and the monotonic clock stops while the phone sleeps. If they
- * disagree, neither can be trusted, and the result is Infinity.
- */
+/** If the two clocks disagree, neither can be trusted, and the result is Infinity. */
 function measureElapsedMs(start: ClockReading, end: ClockReading): number {
   const wallElapsedMs = end.wallMs - start.wallMs;
   const monotonicElapsedMs = end.monotonicMs - start.monotonicMs;

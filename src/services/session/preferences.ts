@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { bigintSchema } from '../../domain/money/moneySchemas';
 import type { BitcoinUnit } from '../../domain/money/units';
-import { createObservableStore } from '../device/observableStore';
+import { createObservableStore } from '../observableStore';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { RecordDefinition } from '../storage/recordFormat';
 import { RecordStore } from '../storage/recordStore';

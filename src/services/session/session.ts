@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import type { AppDependencies } from '../../dependencies';
-import type { Unsubscribe } from '../device/deviceServices';
-import { createObservableStore } from '../device/observableStore';
 import { Keystore, type KeystoreStatus, type UnlockedWallet } from '../keystore/keystore';
 import { KeystoreError } from '../keystore/keystoreError';
 import type { WalletSettings } from '../keystore/walletRecord';
+import { createObservableStore, type Unsubscribe } from '../observableStore';
 import { openWallet } from '../wallet/openWallet';
 import type { WalletServices } from '../wallet/walletServices';
 import { waitForForeground, watchBackgroundTime } from './backgroundTime';

@@ -1,8 +1,8 @@
 import type { Network } from '../../domain/network';
 import { WalletError } from '../../domain/walletError';
-import { runWithTimeout } from '../http/runWithTimeout';
 import { SPARK_ACCOUNT_NUMBERS } from '../keystore/keyDerivation';
 import type { WalletKeys } from '../keystore/walletKeys';
+import { runWithTimeout } from '../timing/runWithTimeout';
 import { findRefusalCode } from './sparkErrors';
 import type { LoadSparkSdk, SparkClient } from './sparkSdk';
 

@@ -1,7 +1,7 @@
 import { bech32m, hex } from '@scure/base';
 
 import type { Transfer } from '../../domain/history/transfer';
-import { StallDetector } from '../history/stallDetector';
+import { StallDetector } from '../timing/stallDetector';
 import type { SparkConnection } from './sparkConnection';
 import {
   convertTokenTransaction,

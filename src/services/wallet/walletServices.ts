@@ -1,8 +1,8 @@
 import type { LightningAddressService } from '../addresses/lightningAddressService';
 import type { ApiClient } from '../api/apiClient';
-import type { ObservableValue } from '../device/deviceServices';
 import type { FavouriteService } from '../favourites/favouriteService';
 import type { LnurlClient } from '../lnurl/lnurlClient';
+import type { ObservableValue } from '../observableStore';
 import type { ConversionQuoter } from '../payments/conversionQuoter';
 import type { PayeeResolver } from '../payments/payeeResolver';
 import type { PaymentQuoter } from '../payments/paymentQuoter';

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../domain/history/transaction';
 import { BALANCE_KINDS, type Balances } from '../../domain/money/money';
-import { createObservableStore, type ObservableStore } from '../device/observableStore';
 import type { HistoryRecords } from '../history/historyRecords';
+import { createObservableStore, type ObservableStore } from '../observableStore';
 import { encodeRecord } from '../storage/recordFormat';
 import type { RecordStore } from '../storage/recordStore';
 import { SUMMARY_RECORD, type WalletSummary } from './walletSummary';

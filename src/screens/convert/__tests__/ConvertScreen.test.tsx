@@ -8,7 +8,7 @@ import {
   expectText,
   pressControl,
   pressKeys,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { renderApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
+import { expectText, pressControl, pressKeys } from '../../../../test-support/screenActions';
 import { storeFavourites } from '../../../../test-support/storeFavourites';
 import { createTestWallet } from '../../../../test-support/testWallet';
 

@@ -7,7 +7,7 @@ import {
   openConfirm,
   pressControl,
   pressKeys,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 
 test('an invoice without an amount needs one above 0', async () => {
   const { device, simulator } = await renderUnlockedApp({ cashCents: 2_000n, sats: 5_000n });

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { buildInvoice } from '../../../../test-support/buildInvoice';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl, scanCode } from '../../../../test-support/sendScreens';
+import { expectText, pressControl, scanCode } from '../../../../test-support/screenActions';
 import { encodeLnurl } from '../../../domain/payment-input/lnurlCode';
 import { PayeeResolver } from '../../../services/payments/payeeResolver';
 

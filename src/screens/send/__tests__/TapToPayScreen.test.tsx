@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildNfcTag } from '../../../../dev/fakes/device/fakeNfcReader';
 import { buildInvoice } from '../../../../test-support/buildInvoice';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl } from '../../../../test-support/sendScreens';
+import { expectText, pressControl } from '../../../../test-support/screenActions';
 import type { NfcReadResult } from '../../../services/device/deviceServices';
 
 async function startReader() {

@@ -7,7 +7,7 @@ import {
   openConfirm,
   pressControl,
   pressKeys,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 
 test.each([
   ['bitcoin', `?lightning=${buildInvoice()}`, 'Lightning invoice'],

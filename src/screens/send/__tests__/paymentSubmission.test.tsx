@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { InvoiceOptions } from '../../../../dev/simulator/ledger/invoices';
-import { installClockOffsets } from '../../../../test-support/clockOffsets';
 import { installBackButton } from '../../../../test-support/backButton';
+import { installClockOffsets } from '../../../../test-support/clockOffsets';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import {
   expectText,
   openConfirm,
   pressControl,
   scanCode,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
 import { PaymentQuoter } from '../../../services/payments/paymentQuoter';
 

@@ -6,7 +6,7 @@ import {
   expectText,
   openConfirm,
   pressControl,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { installBackButton } from '../../../../test-support/backButton';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
+import { expectText, pressControl, pressKeys } from '../../../../test-support/screenActions';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
 import { buildPurchaseResponse } from '../../../../test-support/topUpResponses';
 import { installFakeClock } from '../../../../test-support/walletHarness';

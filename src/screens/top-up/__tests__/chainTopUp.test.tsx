@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { expectText, pressControl, pressKeys } from '../../../../test-support/sendScreens';
+import { expectText, pressControl, pressKeys } from '../../../../test-support/screenActions';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
 import { buildDepositResponse, DEPOSIT_LIFETIME_MS } from '../../../../test-support/topUpResponses';
 import { installFakeClock } from '../../../../test-support/walletHarness';

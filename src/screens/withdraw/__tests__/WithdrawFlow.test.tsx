@@ -7,7 +7,7 @@ import {
   pressControl,
   pressKeys,
   scanCode,
-} from '../../../../test-support/sendScreens';
+} from '../../../../test-support/screenActions';
 import { LnurlClient } from '../../../services/lnurl/lnurlClient';
 import { LnurlError } from '../../../services/lnurl/lnurlError';
 

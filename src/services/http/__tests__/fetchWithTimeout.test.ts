@@ -1,5 +1,5 @@
+import { TimeoutError } from '../../timing/runWithTimeout';
 import { withTimeout } from '../fetchWithTimeout';
-import { TimeoutError } from '../runWithTimeout';
 
 const REQUEST_URL = 'https://example.com/price';
 const TIMEOUT_MS = 1_000;

@@ -1,5 +1,5 @@
 import type { AppStatus } from '../../device/deviceServices';
-import { createObservableStore } from '../../device/observableStore';
+import { createObservableStore } from '../../observableStore';
 import { watchBackgroundTime } from '../backgroundTime';
 
 function startWatching(initialStatus: AppStatus = 'active') {

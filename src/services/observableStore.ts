@@ -1,4 +1,10 @@
-import type { ObservableValue } from './deviceServices';
+export type Unsubscribe = () => void;
+
+/** A value in the shape that `useSyncExternalStore` reads. */
+export interface ObservableValue<Value> {
+  getValue: () => Value;
+  subscribe: (onChange: () => void) => Unsubscribe;
+}
 
 export interface ObservableStore<Value> extends ObservableValue<Value> {
   setValue: (value: Value) => void;
