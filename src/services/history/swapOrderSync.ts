@@ -3,6 +3,7 @@ import { getNewestTimeMs, type Transfer } from '../../domain/history/transfer';
 import type { Attempt, SwapQuote } from '../../domain/payments/attempt';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { SwapOrders } from '../spark/orchestra/swapOrders';
+import { readClocks } from '../timing/clockReading';
 import { RequestThrottle } from '../timing/requestThrottle';
 import { StallDetector } from '../timing/stallDetector';
 import type { HistoryRecords } from './historyRecords';
@@ -94,12 +95,12 @@ export class SwapOrderSync {
 
   private async lookUpDeposit({ id, createdAtMs }: Transfer, networkTimeMs: number): Promise<void> {
     this.lookupThrottle.recordRequest(id);
-    const requestedAtMs = performance.now();
+    const requestedAt = readClocks();
     const order = await this.swapOrders.fetchOrderOfDeposit(id);
     const isConclusive =
       order !== null ||
       networkTimeMs - createdAtMs > DETECTION_TIMEOUT_MS ||
-      this.stallDetector.hasTimedOut(id, createdAtMs, requestedAtMs);
+      this.stallDetector.hasTimedOut(id, createdAtMs, requestedAt);
     if (isConclusive) await this.records.swapLookups.putRows([{ id, order }]);
   }
 }

@@ -2,6 +2,7 @@ import type { Transfer } from '../../domain/history/transfer';
 import { matchAttempts } from '../../domain/payments/matchAttempts';
 import type { HistoryRecords } from '../history/historyRecords';
 import type { SparkConnection } from '../spark/sparkConnection';
+import type { ClockReading } from '../timing/clockReading';
 import { RequestThrottle } from '../timing/requestThrottle';
 import { StallDetector } from '../timing/stallDetector';
 import type { AttemptSender } from './attemptSender';
@@ -19,11 +20,11 @@ export class AttemptReconciler {
     private readonly connection: SparkConnection,
   ) {}
 
-  /** Call it after a successful sync that began at `syncStartedAtMs`, by the monotonic clock. */
-  async reconcileAttempts(syncStartedAtMs: number): Promise<void> {
+  /** Call it after a successful sync that began at `syncStartedAt`. */
+  async reconcileAttempts(syncStartedAt: ClockReading): Promise<void> {
     await this.resumeInterruptedSends();
     await this.archiveSettledAttempts();
-    if (!this.records.isBackfilling) await this.expireUntracedAttempts(syncStartedAtMs);
+    if (!this.records.isBackfilling) await this.expireUntracedAttempts(syncStartedAt);
   }
 
   /** Only a send whose funds are locked is resumed. One that never arrived is never sent late. */
@@ -31,13 +32,9 @@ export class AttemptReconciler {
     for (const [transferId, attempt] of matchAttempts(this.records.sources)) {
       const isInterrupted =
         attempt.state === 'unconfirmed' &&
+        !this.sender.inFlightIds.has(attempt.id) &&
         isLockedWithoutRequest(this.records.transfers.rows.get(transferId));
-      if (
-        !isInterrupted ||
-        this.sender.inFlightIds.has(attempt.id) ||
-        !this.resumeThrottle.isDue(attempt.id)
-      )
-        continue;
+      if (!isInterrupted || !this.resumeThrottle.isDue(attempt.id)) continue;
       this.resumeThrottle.recordRequest(attempt.id);
       await this.connection.request((client) => this.sender.resumeAttempt(client, attempt));
     }
@@ -56,7 +53,7 @@ export class AttemptReconciler {
     }
   }
 
-  private async expireUntracedAttempts(syncStartedAtMs: number): Promise<void> {
+  private async expireUntracedAttempts(syncStartedAt: ClockReading): Promise<void> {
     const { attempts, sources } = this.records;
     const tracedAttempts = new Set(matchAttempts(sources).values());
     for (const attempt of attempts.listRows()) {
@@ -64,7 +61,7 @@ export class AttemptReconciler {
       if (state !== 'unconfirmed') continue;
       if (tracedAttempts.has(attempt) || this.sender.inFlightIds.has(id)) {
         this.stallDetector.recordProgress(id);
-      } else if (this.stallDetector.hasTimedOut(id, createdAtMs, syncStartedAtMs)) {
+      } else if (this.stallDetector.hasTimedOut(id, createdAtMs, syncStartedAt)) {
         await attempts.updateRow(id, { state: 'expired' });
       }
     }

@@ -1,6 +1,7 @@
 import { bech32m, hex } from '@scure/base';
 
 import type { Transfer } from '../../domain/history/transfer';
+import { type ClockReading, readClocks } from '../timing/clockReading';
 import { StallDetector } from '../timing/stallDetector';
 import type { SparkConnection } from './sparkConnection';
 import {
@@ -45,6 +46,7 @@ export class TokenFeed implements TransferFeed {
     cursor: string | undefined,
     known: KnownTransfers,
   ): Promise<TransferPage> {
+    const requestedAt = readClocks();
     const { tokenTransactionsWithStatus, pageResponse } = await this.connection.request((client) =>
       client.queryTokenTransactionsWithFilters({
         sparkAddresses: [this.options.sparkAddress],
@@ -56,13 +58,14 @@ export class TokenFeed implements TransferFeed {
     );
     const transactions = readTokenTransactions(tokenTransactionsWithStatus).reverse();
     return {
-      transfers: await this.convertTransactions(transactions, known),
+      transfers: await this.convertTransactions(transactions, known, requestedAt),
       olderCursor: pageResponse?.hasPreviousPage ? pageResponse.previousCursor : undefined,
     };
   }
 
   async fetchByIds(ids: string[], known: KnownTransfers): Promise<Transfer[]> {
-    return this.convertTransactions(await this.fetchTransactions(ids), known);
+    const requestedAt = readClocks();
+    return this.convertTransactions(await this.fetchTransactions(ids), known, requestedAt);
   }
 
   private async fetchTransactions(hashes: string[]): Promise<TokenTransaction[]> {
@@ -80,6 +83,7 @@ export class TokenFeed implements TransferFeed {
   private async convertTransactions(
     transactions: TokenTransaction[],
     known: KnownTransfers,
+    requestedAt: ClockReading,
   ): Promise<Transfer[]> {
     const { identityPublicKey, usdbTokenIdentifier } = this.options;
     const byHash = new Map(transactions.map((transaction) => [transaction.hash, transaction]));
@@ -93,7 +97,7 @@ export class TokenFeed implements TransferFeed {
     const tokenIdentifier = hex.encode(bech32m.decodeToBytes(usdbTokenIdentifier).bytes);
     return transactions.flatMap((transaction) => {
       const knownTransfer = known.get(transaction.hash);
-      const status = this.resolveStatus(transaction, knownTransfer);
+      const status = this.resolveStatus(transaction, knownTransfer, requestedAt);
       if (knownTransfer) return { ...knownTransfer, status };
       const isSender = isSentBy(identityPublicKey, transaction, byHash);
       if (isSender === undefined) return [];
@@ -105,11 +109,11 @@ export class TokenFeed implements TransferFeed {
   private resolveStatus(
     { hash, status, createdAtMs }: TokenTransaction,
     known: Transfer | undefined,
+    requestedAt: ClockReading,
   ): Transfer['status'] {
     if (status !== 'uncommitted') return status;
     const hasExpired =
-      known?.status === 'failed' ||
-      this.stallDetector.hasTimedOut(hash, createdAtMs, performance.now());
+      known?.status === 'failed' || this.stallDetector.hasTimedOut(hash, createdAtMs, requestedAt);
     return hasExpired ? 'failed' : 'pending';
   }
 }

@@ -1,3 +1,5 @@
+import type { ClockReading } from './clockReading';
+
 /** Also the longest time for which operators keep a token transaction valid. */
 const STALL_TIMEOUT_MS = 5 * 60_000;
 const MIN_OBSERVED_DURATION_MS = 60_000;
@@ -9,13 +11,16 @@ const MIN_OBSERVED_DURATION_MS = 60_000;
 export class StallDetector {
   private readonly firstObservedAtMsById = new Map<string, number>();
 
-  /** Call it for each reading without progress. `observedAtMs` is by the monotonic clock. */
-  hasTimedOut(id: string, createdAtMs: number, observedAtMs: number): boolean {
+  /**
+   * Call it for each reply that shows no progress. The app can be suspended before it handles a
+   * reply, so the reply speaks only for `requestedAt`, when its request began.
+   */
+  hasTimedOut(id: string, createdAtMs: number, requestedAt: ClockReading): boolean {
     const firstObservedAtMs = this.firstObservedAtMsById.get(id) ?? performance.now();
     this.firstObservedAtMsById.set(id, firstObservedAtMs);
     return (
-      Math.abs(Date.now() - createdAtMs) >= STALL_TIMEOUT_MS &&
-      observedAtMs - firstObservedAtMs >= MIN_OBSERVED_DURATION_MS
+      Math.abs(requestedAt.wallMs - createdAtMs) >= STALL_TIMEOUT_MS &&
+      requestedAt.monotonicMs - firstObservedAtMs >= MIN_OBSERVED_DURATION_MS
     );
   }
 

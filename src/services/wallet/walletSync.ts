@@ -7,6 +7,7 @@ import type { SwapOrderSync } from '../history/swapOrderSync';
 import type { TopUpSync } from '../history/topUpSync';
 import type { TransferSync } from '../history/transferSync';
 import type { AttemptReconciler } from '../payments/attemptReconciler';
+import { readClocks } from '../timing/clockReading';
 import type { BalanceSync } from './balanceSync';
 import type { WalletState } from './walletState';
 
@@ -45,13 +46,13 @@ export class WalletSync {
   refreshWallet(): Promise<void> {
     const { state, swapOrderSync, reconciler } = this.options;
     return this.refreshMutex.runExclusive(async () => {
-      const startedAtMs = performance.now();
+      const startedAt = readClocks();
       const ordersSynced = swapOrderSync.syncOwnOrders();
       await this.readWalletNetwork();
       await ordersSynced;
       state.publishHistory();
       this.publishLatestReceipt();
-      await reconciler.reconcileAttempts(startedAtMs);
+      await reconciler.reconcileAttempts(startedAt);
       state.publishHistory();
     });
   }

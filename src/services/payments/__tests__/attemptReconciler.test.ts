@@ -103,6 +103,28 @@ test('does not expire an attempt early when the clock is set forward', async () 
   expect(app.findTransaction(id)?.status).toBe('pending');
 });
 
+test('does not expire an attempt on a reply from before its deadline', async () => {
+  let sleepDurationMs = 0;
+  const app = await openWalletHarness({
+    sats: 10_000n,
+    overrideClient: (client) => ({
+      getTransfers: (...params) =>
+        client
+          .getTransfers(...params)
+          .finally(() => jest.setSystemTime(Date.now() + sleepDurationMs)),
+    }),
+  });
+  await injectSendFault(app, 'response_lost');
+  await app.injectFault({ kind: 'late_history', delayMs: 200_000 });
+  const id = await app.sendPayment(await app.control.createSparkAddress());
+  await app.settleWallet();
+
+  sleepDurationMs = 5 * 60_000;
+  await app.advanceTime(60_000);
+
+  expect(app.findTransaction(id)?.status).toBe('pending');
+});
+
 test('shows one row if the app stops between labelling an attempt and removing it', async () => {
   const app = await openWalletHarness({ sats: 10_000n });
   await injectSendFault(app, 'response_lost');

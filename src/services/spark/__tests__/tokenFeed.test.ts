@@ -59,6 +59,19 @@ test('does not fail a signed transaction early when the clock is set forward', a
   expect(app.getSendStatus()).toBe('pending');
 });
 
+test('does not fail a signed transaction on a reply from within its validity', async () => {
+  let sleepDurationMs = 0;
+  const app = await openWalletWithSend(() => {
+    jest.setSystemTime(Date.now() + sleepDurationMs);
+    return { status: STATUSES.SIGNED };
+  });
+
+  sleepDurationMs = 5 * 60_000;
+  await app.advanceTime(60_000);
+
+  expect(app.getSendStatus()).toBe('pending');
+});
+
 test('completes a transaction that is finalized after its validity', async () => {
   const changes = { status: STATUSES.SIGNED };
   const app = await openWalletWithSend(() => changes);
