@@ -1,6 +1,7 @@
 import type { Attempt } from '../payments/attempt';
 import { hasPaidInvoice, type SwapLookup, type SwapOrder } from './swapOrder';
 import type { Swap } from './swapTransaction';
+import type { TopUp } from './topUp';
 import type { Transfer } from './transfer';
 
 /** Covers the slippage of a quote, and Orchestra's rounding of its output down to a cent. */
@@ -9,6 +10,7 @@ const OUTPUT_TOLERANCE_PERCENT = 2n;
 export interface SwapSources {
   transfers: ReadonlyMap<string, Transfer>;
   swapLookups: ReadonlyMap<string, SwapLookup>;
+  topUps: ReadonlyMap<string, TopUp>;
 }
 
 function resemblesReturnTransfer(transfer: Transfer, { deposit, terms }: Swap): boolean {
@@ -23,20 +25,25 @@ function resemblesReturnTransfer(transfer: Transfer, { deposit, terms }: Swap): 
   );
 }
 
+function lacksReturnTransferId({ deposit, order }: Swap): boolean {
+  return !order?.returnTransferId && !hasPaidInvoice(order) && deposit.status !== 'failed';
+}
+
 /**
- * Funds can arrive seconds before Orchestra names the transfer. Until it does, the likeliest
+ * Funds can arrive seconds before Orchestra names the transfer. Until it does, the earliest similar
  * transfer stands in, so that the action stays one row. This never decides the swap's status.
  */
-function attachLikelyReturnTransfers(swaps: Swap[], transfers: SwapSources['transfers']): void {
-  const claimed = new Set(swaps.map(({ returnTransfer }) => returnTransfer));
-  for (const swap of swaps) {
-    const { order } = swap;
-    if (order?.returnTransferId || hasPaidInvoice(order) || swap.deposit.status === 'failed')
-      continue;
-    swap.returnTransfer = [...transfers.values()].find(
-      (transfer) => resemblesReturnTransfer(transfer, swap) && !claimed.has(transfer),
-    );
-    claimed.add(swap.returnTransfer);
+function attachLikelyReturnTransfers(swaps: Swap[], { transfers, topUps }: SwapSources): void {
+  const claimedIds = new Set([
+    ...swaps.map(({ returnTransfer }) => returnTransfer?.id),
+    ...[...topUps.values()].map(({ transferId }) => transferId),
+  ]);
+  for (const swap of swaps.filter(lacksReturnTransferId)) {
+    const [earliestTransfer] = [...transfers.values()]
+      .filter((transfer) => resemblesReturnTransfer(transfer, swap) && !claimedIds.has(transfer.id))
+      .sort((first, second) => first.createdAtMs - second.createdAtMs);
+    swap.returnTransfer = earliestTransfer;
+    claimedIds.add(earliestTransfer?.id);
   }
 }
 
@@ -58,9 +65,10 @@ function buildSwap(
 
 /** Joins each swap's deposit, order and return transfer. The result is keyed by deposit id. */
 export function findSwaps(
-  { transfers, swapLookups }: SwapSources,
+  sources: SwapSources,
   attemptsByTransferId: ReadonlyMap<string, Attempt>,
 ): Map<string, Swap> {
+  const { transfers, swapLookups } = sources;
   const swaps = new Map<string, Swap>();
   for (const id of new Set([...swapLookups.keys(), ...attemptsByTransferId.keys()])) {
     const deposit = transfers.get(id);
@@ -69,6 +77,6 @@ export function findSwaps(
       deposit && buildSwap(deposit, order, attemptsByTransferId.get(id)?.swap, transfers);
     if (swap) swaps.set(id, swap);
   }
-  attachLikelyReturnTransfers([...swaps.values()], transfers);
+  attachLikelyReturnTransfers([...swaps.values()], sources);
   return swaps;
 }

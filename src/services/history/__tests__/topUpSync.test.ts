@@ -1,3 +1,4 @@
+import { DEFAULT_SIMULATOR_URL } from '../../../../dev/simulator/constants';
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
 import {
   buildDepositResponse,
@@ -62,6 +63,28 @@ test('merges a top-up with its transfer, keeping the amount that arrived and its
       note: 'Salary',
     },
   ]);
+});
+
+test('does not take a delivery for the refund of a stalled swap of the same amount', async () => {
+  const items = [];
+  const app = await openWalletWithTopUps(items, { usdbBaseUnits: 9_990_000n });
+  await app.injectFault({ kind: 'swap_stall' });
+  await app.convertFunds({ from: 'cash', amountMinor: 999n });
+  await app.settleWallet();
+
+  const response = await app.serviceFetch(`${DEFAULT_SIMULATOR_URL}/backend/token-transfers`, {
+    method: 'POST',
+    body: JSON.stringify({
+      idempotencyKey: DEPOSIT.id,
+      sparkAddress: app.wallet,
+      amountBaseUnits: '9990000',
+    }),
+  });
+  items.push({ ...DEPOSIT, status: 'credited', ...(await response.json()) });
+  await app.services.sync.refreshTopUps();
+  await app.settleWallet();
+
+  expect(app.findTransaction(DEPOSIT.id)?.status).toBe('completed');
 });
 
 test('pages back as far as the oldest pending top-up', async () => {

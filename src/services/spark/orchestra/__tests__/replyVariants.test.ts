@@ -65,6 +65,17 @@ test.each([
   },
 );
 
+test('a conversion with no delivery id does not hide a later, similar receipt', async () => {
+  const app = await openWalletWithOrders(() => ({ sparkTxHash: null, destinationTxHash: null }));
+  await app.convertFunds(CONVERSION);
+  jest.advanceTimersByTime(60_000);
+
+  await app.control.fundWallet({ wallet: app.wallet, sats: 100_000n });
+  await app.settleWallet();
+
+  expect(app.listTransactions()[0]).toMatchObject({ kind: 'receive', amountMinor: 100_000n });
+});
+
 test('a pending conversion may have a fee in sats and no amounts yet', async () => {
   const fields = { feeAsset: 'BTC', totalFeeAmount: '0', amountOut: null, status: 'swapping' };
   const app = await openWalletWithOrders(() => fields);
