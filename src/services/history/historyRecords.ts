@@ -98,9 +98,9 @@ export class HistoryRecords {
       await Promise.all(
         [...caches, this.attempts, this.labels, this.notes].map((table) => table.load()),
       );
-      if (this.transfers.hasDamagedPages) {
-        for (const { id } of this.feedPositions.listRows()) await this.feedPositions.removeRow(id);
-      }
+      // An incremental sync stops at what it knows, so it must start over to reach the lost rows.
+      if (this.transfers.hasDamagedPages) await this.feedPositions.removeAllRows();
+      if (this.topUps.hasDamagedPages) await this.topUps.removeAllRows();
       for (const cache of caches) await cache.removeDamagedPages();
     } catch (error) {
       throw new WalletError('storage_failed', 'The history records could not be read', {

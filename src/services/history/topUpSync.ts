@@ -106,8 +106,8 @@ export class TopUpSync {
 
   /** Pages back until it has reached a known top-up and passed every pending one. */
   private async fetchChangedTopUps(): Promise<TopUp[]> {
+    await this.records.load();
     const table = this.records.topUps;
-    await table.load();
     const pendingTopUps = table.listRows().filter(({ status }) => status === 'pending');
     const fetched = new Map<string, TopUp>();
     let cursor: string | undefined;

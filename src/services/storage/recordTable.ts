@@ -74,6 +74,12 @@ export class RecordTable<Row extends { id: string }> {
     });
   }
 
+  removeAllRows(): Promise<void> {
+    return this.runLoaded(async () => {
+      for (const pageIndex of this.pages.keys()) await this.writePage(pageIndex, []);
+    });
+  }
+
   /** Only for a cache, whose owner then fetches the lost rows again. */
   async removeDamagedPages(): Promise<void> {
     for (const pageIndex of this.damagedPageIndexes) await this.writePage(pageIndex, []);
@@ -88,9 +94,8 @@ export class RecordTable<Row extends { id: string }> {
   }
 
   private async readPages(): Promise<void> {
-    for (const [suffix, page] of await this.store.readGroup(
-      this.defineRecord(this.definition.name),
-    )) {
+    const storedPages = await this.store.readGroup(this.defineRecord(this.definition.name));
+    for (const [suffix, page] of storedPages) {
       const pageIndex = Number(suffix);
       if (page.status === 'valid') this.setPage(pageIndex, page.value);
       else this.damagedPageIndexes.push(pageIndex);
@@ -105,7 +110,8 @@ export class RecordTable<Row extends { id: string }> {
     const getPage = (index: number): Row[] =>
       changedPages.get(index) ?? this.pages.get(index) ?? [];
 
-    for (const row of new Map(rows.map((each) => [each.id, each])).values()) {
+    const distinctRows = new Map(rows.map((row) => [row.id, row])).values();
+    for (const row of distinctRows) {
       if (encodeRecord(row) === encodeRecord(this.rowsById.get(row.id))) continue;
       if (getPage(this.lastPageIndex).length >= this.definition.pageSize) this.lastPageIndex += 1;
       const pageIndex = this.pageIndexesById.get(row.id) ?? this.lastPageIndex;

@@ -76,6 +76,7 @@ export async function openWallet(
     api,
     store,
     async saveNote(transactionId, text) {
+      await records.load();
       await records.notes.putRows([{ id: transactionId, text }]);
       state.publishHistory();
     },

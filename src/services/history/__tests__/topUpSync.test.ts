@@ -102,6 +102,22 @@ test('pages back as far as the oldest pending top-up', async () => {
   expect(app.backend.requests).toHaveLength(2);
 });
 
+test('fetches the top-ups of a damaged page again', async () => {
+  const items = Array.from({ length: 160 }, (_, index) => ({
+    ...PURCHASE,
+    id: `purchase-${index}`,
+    status: 'failed',
+  }));
+  const app = await openWalletWithTopUps(items);
+  app.keyValueStore.items.set(app.listStoredKeys('top-ups')[0], 'damaged');
+
+  const restartedApp = await app.restartApp();
+  Object.assign(restartedApp.backend.routes, app.backend.routes);
+  await restartedApp.settleWallet();
+
+  expect(restartedApp.listTransactions()).toHaveLength(160);
+});
+
 test('does not poll the backend often while no top-up is pending', async () => {
   const app = await openWalletWithTopUps([]);
 

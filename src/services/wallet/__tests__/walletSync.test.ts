@@ -131,6 +131,21 @@ test('keeps a private note across a restart', async () => {
   expect(restartedApp.listTransactions()).toMatchObject([{ note: 'From Gran' }]);
 });
 
+test('publishes no partial history when a note is saved while the records load', async () => {
+  const app = await (await openSyncedWallet()).restartApp();
+  const { multiGet } = app.keyValueStore;
+  jest.spyOn(app.keyValueStore, 'multiGet').mockImplementation(async (keys) => {
+    if (keys[0].includes('/transfers/')) await new Promise(setImmediate);
+    return multiGet(keys);
+  });
+  const loading = app.services.sync.loadStoredHistory();
+
+  await app.services.saveNote(app.getSnapshot().recentTransactions[0].id, 'From Gran');
+
+  expect(app.getSnapshot().recentTransactions).toMatchObject([{ note: 'From Gran' }]);
+  await loading;
+});
+
 test.each(['transfers', 'feeds', 'swaps', 'summary'])(
   'rebuilds a damaged %s record from the network',
   async (name) => {
