@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { useDamagedRecordsNotice } from './useDamagedRecordsNotice';
+import { useDamagedRecordsNotice } from '../../hooks/useDamagedRecordsNotice';
 
 export function DamagedRecordsNotice(): ReactNode {
   const { isVisible, dismissNotice } = useDamagedRecordsNotice();

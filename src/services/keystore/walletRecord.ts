@@ -30,5 +30,5 @@ export function parseWalletRecord(data: unknown): WalletRecord {
  */
 export const WALLET_ID_RECORD: RecordDefinition<string> = {
   name: 'walletId',
-  parse: (data) => v.parse(v.string(), data),
+  parse: v.parser(v.string()),
 };

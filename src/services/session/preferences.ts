@@ -35,7 +35,7 @@ const preferencesSchema = v.object({
 
 const PREFERENCES_RECORD: RecordDefinition<Preferences> = {
   name: 'preferences',
-  parse: (data) => v.parse(preferencesSchema, data),
+  parse: v.parser(preferencesSchema),
 };
 
 export class PreferencesStore {

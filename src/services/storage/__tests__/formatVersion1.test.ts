@@ -4,9 +4,10 @@ import { createStubBackend } from '../../../../test-support/stubBackend';
 import { buildCents, buildSats, WALLET_CONFIG } from '../../../../test-support/walletHarness';
 import { HistoryRecords } from '../../history/historyRecords';
 import { PreferencesStore } from '../../session/preferences';
+import { DISMISSED_DAMAGE_COUNT_RECORD } from '../../wallet/dismissedDamageCount';
 import { openWallet } from '../../wallet/openWallet';
 import { encodeRecord } from '../recordFormat';
-// What release 1.0 stored. Every later release must open it, so it is never edited or regenerated.
+// What release 1.0 stored. Every later release must open it, so no record in it may change.
 import fixture from './formatVersion1.json';
 
 /** Unlocks the stored wallet on a phone that cannot reach the wallet network. */
@@ -128,4 +129,10 @@ test('opens the preferences', async () => {
     isBalanceHidden: true,
     paymentAuthThresholdCents: 5_000n,
   });
+});
+
+test('opens the count of dismissed damaged records', async () => {
+  const { store } = (await openFixture()).services;
+
+  expect(await store.readCache(DISMISSED_DAMAGE_COUNT_RECORD)).toBe(2);
 });

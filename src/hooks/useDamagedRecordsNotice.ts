@@ -1,16 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import * as v from 'valibot';
 
-import { useWalletServices } from '../../contexts/WalletServicesContext';
-import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
-import type { RecordDefinition } from '../../services/storage/recordFormat';
+import { useWalletServices } from '../contexts/WalletServicesContext';
+import { DISMISSED_DAMAGE_COUNT_RECORD } from '../services/wallet/dismissedDamageCount';
+import { useWalletSnapshot } from './useWalletSnapshot';
 
 const DISMISSED_COUNT_QUERY_KEY = ['dismissed-damage-count'];
-
-const DISMISSED_COUNT_RECORD: RecordDefinition<number> = {
-  name: 'dismissed-damage-count',
-  parse: (data) => v.parse(v.number(), data),
-};
 
 interface DamagedRecordsNoticeState {
   isVisible: boolean;
@@ -24,14 +18,14 @@ export function useDamagedRecordsNotice(): DamagedRecordsNoticeState {
   const damagedRecordCount = useWalletSnapshot('damagedRecordCount');
   const { data: dismissedCount } = useQuery({
     queryKey: DISMISSED_COUNT_QUERY_KEY,
-    queryFn: async () => (await store.readCache(DISMISSED_COUNT_RECORD)) ?? 0,
+    queryFn: async () => (await store.readCache(DISMISSED_DAMAGE_COUNT_RECORD)) ?? 0,
     enabled: damagedRecordCount > 0,
     staleTime: Infinity,
   });
 
   function dismissNotice(): void {
     queryClient.setQueryData(DISMISSED_COUNT_QUERY_KEY, damagedRecordCount);
-    void store.writeCache(DISMISSED_COUNT_RECORD, damagedRecordCount);
+    void store.writeCache(DISMISSED_DAMAGE_COUNT_RECORD, damagedRecordCount);
   }
 
   return {
