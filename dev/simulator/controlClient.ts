@@ -1,4 +1,3 @@
-import { DEFAULT_SIMULATOR_URL } from './constants';
 import type { SimulatorControl } from './control/commands';
 import { decodeJson, encodeJson } from './json';
 
@@ -25,8 +24,11 @@ export function createControlProxy(
 /** Controls a simulator over HTTP. */
 export function createControlClient({
   fetch = globalThis.fetch,
-  simulatorUrl = DEFAULT_SIMULATOR_URL,
-}: Partial<SimulatorConnection> = {}): SimulatorControl {
+  simulatorUrl,
+}: {
+  fetch?: typeof globalThis.fetch;
+  simulatorUrl: string;
+}): SimulatorControl {
   return createControlProxy(async (name, params) => {
     const response = await fetch(`${simulatorUrl}/commands/${name}`, {
       method: 'POST',

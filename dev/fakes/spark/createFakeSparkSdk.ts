@@ -1,31 +1,27 @@
 import type { SparkClient, SparkSdk } from '../../../src/services/spark/sparkSdk';
 import type { SimulatorConnection } from '../../simulator/controlClient';
-import { encodeAddress } from '../../simulator/spark/address';
 import { deriveIdentity } from './identity';
 import { createLightningInvoice, payLightningInvoice } from './lightning';
 import { callSimulator } from './session';
-import type { SdkResult, Session } from './session';
-import { createTokensInvoice, fulfillSparkInvoice } from './sparkInvoices';
+import type { Session } from './session';
+import { fulfillSparkInvoice } from './sparkInvoices';
 import {
   getBalance,
   queryTokenTransactionsByTxHashes,
   queryTokenTransactionsWithFilters,
 } from './tokenQueries';
-import { toReceiveRequest, toSendRequest, toWalletTransfer } from './transferResults';
+import { toReceiveRequest, toWalletTransfer } from './transferResults';
 import { transferSats, transferTokens } from './transfers';
 
 function createClient(session: Session): SparkClient {
-  const { identityKey, network } = session;
-  const sparkAddress = encodeAddress(identityKey, network) as SdkResult<'getSparkAddress'>;
+  const { identityKey } = session;
   return {
     cleanup: () => Promise.resolve(),
     experimental_syncWallet: () => Promise.resolve(),
     getIdentityPublicKey: () => Promise.resolve(identityKey),
-    getSparkAddress: () => Promise.resolve(sparkAddress),
     getBalance: () => getBalance(session),
     createLightningInvoice: (params) => createLightningInvoice(session, params),
     payLightningInvoice: (params) => payLightningInvoice(session, params),
-    createTokensInvoice: (params) => Promise.resolve(createTokensInvoice(session, params)),
     fulfillSparkInvoice: (requests) => fulfillSparkInvoice(session, requests),
     transfer: (params) => transferSats(session, params),
     transferTokens: (params) => transferTokens(session, params),
@@ -35,11 +31,6 @@ function createClient(session: Session): SparkClient {
 
     async getLightningSendFeeEstimate(params) {
       return Number(await callSimulator(session, 'getLightningSendFeeEstimate', params));
-    },
-
-    async getLightningSendRequest(id) {
-      const send = await callSimulator(session, 'getLightningSendRequest', { id });
-      return send && toSendRequest(send);
     },
 
     async getLightningReceiveRequest(id) {
@@ -52,13 +43,8 @@ function createClient(session: Session): SparkClient {
       return transfer && toWalletTransfer(transfer, identityKey);
     },
 
-    async getTransfers(limit = 20, offset = 0, createdAfter, createdBefore) {
-      const page = await callSimulator(session, 'getTransfers', {
-        limit,
-        offset,
-        createdAfterMs: createdAfter?.getTime(),
-        createdBeforeMs: createdBefore?.getTime(),
-      });
+    async getTransfers(limit = 20, offset = 0) {
+      const page = await callSimulator(session, 'getTransfers', { limit, offset });
       const transfers = page.transfers.map((transfer) => toWalletTransfer(transfer, identityKey));
       return { transfers, offset: page.offset };
     },

@@ -2,7 +2,6 @@ import { sha256 } from '@noble/hashes/sha2';
 import { randomBytes } from '@noble/hashes/utils';
 import { hex } from '@scure/base';
 import { HDKey } from '@scure/bip32';
-import { mnemonicToSeedSync, validateMnemonic } from 'bip39';
 
 import type { KeyPair } from '../../simulator/spark/sparkInvoice';
 
@@ -12,10 +11,8 @@ const keyPairCache = new Map<string, KeyPair>();
 /** As in the SDK, a missing seed silently creates a new wallet. */
 function resolveSeed(mnemonicOrSeed: Uint8Array | string | undefined): Uint8Array {
   if (!mnemonicOrSeed) return randomBytes(64);
-  if (typeof mnemonicOrSeed !== 'string') return mnemonicOrSeed;
-  return validateMnemonic(mnemonicOrSeed)
-    ? Uint8Array.from(mnemonicToSeedSync(mnemonicOrSeed))
-    : hex.decode(mnemonicOrSeed);
+  if (typeof mnemonicOrSeed === 'string') throw new Error('mnemonicOrSeed must be a seed in bytes');
+  return mnemonicOrSeed;
 }
 
 function deriveKeyPair(seed: Uint8Array, accountNumber: number): KeyPair {

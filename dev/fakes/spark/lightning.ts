@@ -18,7 +18,7 @@ export async function createLightningInvoice(
   session: Session,
   params: SdkParams<'createLightningInvoice'>,
 ): Promise<SdkResult<'createLightningInvoice'>> {
-  const { amountSats, memo, descriptionHash, expirySeconds = DEFAULT_EXPIRY_SEC } = params;
+  const { amountSats, memo, expirySeconds = DEFAULT_EXPIRY_SEC } = params;
   if (Number.isNaN(amountSats) || amountSats < 0) {
     throw createValidationError('Invalid amount', 'amountSats', amountSats);
   }
@@ -31,15 +31,9 @@ export async function createLightningInvoice(
   if (memo && memo.length > MAX_MEMO_LENGTH) {
     throw createValidationError('Invalid memo size', 'memo', memo);
   }
-  if (memo && descriptionHash) {
-    const message =
-      'Memo and descriptionHash cannot be provided together. Please provide only one.';
-    throw createValidationError(message, 'memo', memo);
-  }
   const receive = await callSimulator(session, 'createLightningInvoice', {
     amountSats: BigInt(amountSats),
     memo,
-    descriptionHash,
     expirySec: expirySeconds,
   });
   return toReceiveRequest(receive);

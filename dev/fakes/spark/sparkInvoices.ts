@@ -1,8 +1,6 @@
-import { randomBytes } from '@noble/hashes/utils';
 import { bech32m } from '@scure/base';
 
-import { decodeBech32m } from '../../simulator/spark/address';
-import { decodeSparkInvoiceFields, encodeSparkInvoice } from '../../simulator/spark/sparkInvoice';
+import { decodeSparkInvoiceFields } from '../../simulator/spark/sparkInvoice';
 import { createValidationError } from './sdkErrors';
 import type { SdkParams, SdkResult, Session } from './session';
 import {
@@ -20,28 +18,6 @@ type FulfillResponse = SdkResult<'fulfillSparkInvoice'>;
 interface Payment extends Required<InvoiceRequest> {
   receiverKey: string;
   tokenIdentifier: SdkParams<'transferTokens'>['tokenIdentifier'] | undefined;
-}
-
-export function createTokensInvoice(
-  session: Session,
-  {
-    tokenIdentifier,
-    amount,
-    memo,
-    senderSparkAddress,
-    expiryTime,
-  }: SdkParams<'createTokensInvoice'>,
-): SdkResult<'createTokensInvoice'> {
-  if (!tokenIdentifier) throw new Error('An invoice without tokenIdentifier is not simulated');
-  const fields = {
-    id: randomBytes(16),
-    rawTokenIdentifier: decodeBech32m(tokenIdentifier).payload,
-    amount,
-    memo,
-    senderKey: senderSparkAddress && parseAddress(session, senderSparkAddress).identityKey,
-    expiresAtMs: expiryTime?.getTime(),
-  };
-  return encodeSparkInvoice(fields, session, session.network) as SdkResult<'createTokensInvoice'>;
 }
 
 /** Returns the payment that `request` asks for, or the SDK's reason for rejecting it. */

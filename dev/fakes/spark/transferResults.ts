@@ -1,4 +1,8 @@
 import type {
+  LightningReceiveRequest,
+  LightningSendRequest,
+} from '../../../src/services/spark/sparkSdk';
+import type {
   LightningReceiveRecord,
   LightningSendRecord,
   TransferRecord,
@@ -6,11 +10,9 @@ import type {
 import type { SdkResult } from './session';
 
 // The SDK's enums are values of its module, which the fake does not load: hence the assertions.
-type SendRequest = NonNullable<SdkResult<'getLightningSendRequest'>>;
-type ReceiveRequest = SdkResult<'createLightningInvoice'>;
-type CurrencyAmount = SendRequest['fee'];
+type CurrencyAmount = LightningSendRequest['fee'];
 
-const NETWORK = 'REGTEST' as SendRequest['network'];
+const NETWORK = 'REGTEST' as LightningSendRequest['network'];
 
 function toCurrencyAmount(value: bigint, unit: 'SATOSHI' | 'MILLISATOSHI'): CurrencyAmount {
   return { originalValue: Number(value), originalUnit: unit as CurrencyAmount['originalUnit'] };
@@ -20,12 +22,12 @@ function toProviderTransfer(
   sparkId: string,
   amountSats: bigint,
   userRequestId: string,
-): SendRequest['transfer'] {
+): LightningSendRequest['transfer'] {
   const totalAmount = toCurrencyAmount(amountSats, 'SATOSHI');
-  return { sparkId, totalAmount, userRequestId } as SendRequest['transfer'];
+  return { sparkId, totalAmount, userRequestId } as LightningSendRequest['transfer'];
 }
 
-export function toSendRequest(send: LightningSendRecord): SendRequest {
+export function toSendRequest(send: LightningSendRecord): LightningSendRequest {
   return {
     typename: 'LightningSendRequest',
     id: send.id,
@@ -36,13 +38,13 @@ export function toSendRequest(send: LightningSendRecord): SendRequest {
     fee: toCurrencyAmount(send.feeSats * 1_000n, 'MILLISATOSHI'),
     // The SDK sends the caller's key to the operators only. The provider sees the transfer id.
     idempotencyKey: send.transferId,
-    status: send.status as SendRequest['status'],
+    status: send.status as LightningSendRequest['status'],
     transfer: toProviderTransfer(send.transferId, send.amountSats + send.feeSats, send.id),
     paymentPreimage: send.preimage,
   };
 }
 
-export function toReceiveRequest(receive: LightningReceiveRecord): ReceiveRequest {
+export function toReceiveRequest(receive: LightningReceiveRecord): LightningReceiveRequest {
   const { id, payment } = receive;
   const createdAt = new Date(receive.createdAtMs).toISOString();
   return {
@@ -60,7 +62,7 @@ export function toReceiveRequest(receive: LightningReceiveRecord): ReceiveReques
       expiresAt: new Date(receive.expiresAtMs).toISOString(),
       memo: receive.memo,
     },
-    status: receive.status as ReceiveRequest['status'],
+    status: receive.status as LightningReceiveRequest['status'],
     transfer: payment && toProviderTransfer(payment.transferId, payment.amountSats, id),
     paymentPreimage: payment?.preimage,
   };

@@ -1,5 +1,6 @@
 import { createFakeSparkSdk } from '../../fakes/spark/createFakeSparkSdk';
 import { createSimulator } from '../createSimulator';
+import { encodeAddress } from '../spark/address';
 
 /** A simulator on a manual clock, with one connected wallet that holds `funds`. */
 export async function createTestNetwork(funds = {}) {
@@ -10,7 +11,7 @@ export async function createTestNetwork(funds = {}) {
   async function connectWallet() {
     const mnemonicOrSeed = new Uint8Array(64).fill(++walletCount);
     const { wallet: client } = await createFakeSparkSdk(simulator).initialize({ mnemonicOrSeed });
-    return { client, wallet: await client.getSparkAddress() };
+    return { client, wallet: encodeAddress(await client.getIdentityPublicKey()) };
   }
 
   function advanceClock(durationMs = 1_000) {

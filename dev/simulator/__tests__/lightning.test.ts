@@ -4,9 +4,10 @@ async function startPayment(invoiceOptions = {}, sats = 10_000n) {
   const network = await createTestNetwork({ sats });
   const invoice = await network.control.createInvoice({ amountSats: 1_000n, ...invoiceOptions });
   const params = { invoice, maxFeeSats: 5, idempotencyKey: 'first' };
-  const { id } = await network.client.payLightningInvoice(params);
-  const getStatus = async () => (await network.client.getLightningSendRequest(id)).status;
-  return { ...network, invoice, params, id, getStatus };
+  const request = await network.client.payLightningInvoice(params);
+  const getStatus = async () =>
+    (await network.client.getTransfer(request.transfer.sparkId)).userRequest.status;
+  return { ...network, invoice, params, request, getStatus };
 }
 
 async function interruptPayment() {
@@ -20,8 +21,8 @@ async function interruptPayment() {
 }
 
 test('a send returns before it settles', async () => {
-  const { getStatus, advanceClock } = await startPayment();
-  expect(await getStatus()).toBe('LIGHTNING_PAYMENT_INITIATED');
+  const { request, getStatus, advanceClock } = await startPayment();
+  expect(request.status).toBe('LIGHTNING_PAYMENT_INITIATED');
 
   advanceClock();
 
@@ -60,9 +61,9 @@ test('a held payment stays pending until its invoice is released', async () => {
 });
 
 test('a repeated idempotency key returns the first request and debits nothing', async () => {
-  const { client, control, wallet, params, id } = await startPayment();
+  const { client, control, wallet, params, request } = await startPayment();
 
-  expect(await client.payLightningInvoice(params)).toMatchObject({ id });
+  expect(await client.payLightningInvoice(params)).toMatchObject({ id: request.id });
   expect((await control.getBalances({ wallet })).sats).toBe(8_995n);
 });
 

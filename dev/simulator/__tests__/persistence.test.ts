@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { mnemonicToSeedSync } from 'bip39';
+
 import { DEMO_PHRASE, DEMO_SPARK_ADDRESS } from '../../demoWallet';
 import { createFakeSparkSdk } from '../../fakes/spark/createFakeSparkSdk';
 import { createSimulator } from '../createSimulator';
@@ -23,7 +25,7 @@ test('a pending payment settles after a restart', async () => {
   const ledger = loadLedger(filePath);
   const simulator = createSimulator({ ledger });
   const { wallet } = await createFakeSparkSdk(simulator).initialize({
-    mnemonicOrSeed: DEMO_PHRASE,
+    mnemonicOrSeed: Uint8Array.from(mnemonicToSeedSync(DEMO_PHRASE)),
   });
   const invoice = await simulator.control.createInvoice({ amountSats: 1_000n, outcome: 'hold' });
   await wallet.payLightningInvoice({ invoice, maxFeeSats: 5 });

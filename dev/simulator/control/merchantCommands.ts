@@ -85,7 +85,7 @@ export const merchantCommands = {
       memo,
       expiresAtMs: expirySec === undefined ? undefined : ledger.nowMs + expirySec * 1000,
     };
-    return encodeSparkInvoice(fields, generateKeyPair(ledger), 'REGTEST');
+    return encodeSparkInvoice(fields, generateKeyPair(ledger));
   },
 
   /** Replaces the options of `address`, by default an unused name at example.com. */

@@ -4,7 +4,6 @@ import type { QuoteRecord, StoredReply } from '../orchestra/records';
 import type {
   InvoiceRecord,
   LightningReceiveRecord,
-  LightningSendRecord,
   TokenTransactionRecord,
   WalletRecord,
 } from './records';
@@ -27,7 +26,6 @@ export interface Ledger {
   /** Ordered by latest connection. */
   connectedWallets: Set<WalletRecord>;
   invoicesByHash: Map<string, InvoiceRecord>;
-  lightningSendsById: Map<string, LightningSendRecord>;
   lightningReceivesById: Map<string, LightningReceiveRecord>;
   tokenTransactionsByHash: Map<string, TokenTransactionRecord>;
   paidSparkInvoices: Set<string>;
@@ -52,7 +50,6 @@ export function createLedger(randomSeed: string, nowMs: number): Ledger {
     walletsByKey: new Map(),
     connectedWallets: new Set(),
     invoicesByHash: new Map(),
-    lightningSendsById: new Map(),
     lightningReceivesById: new Map(),
     tokenTransactionsByHash: new Map(),
     paidSparkInvoices: new Set(),

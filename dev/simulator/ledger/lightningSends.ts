@@ -73,7 +73,6 @@ export function requestSend(
     updatedAtMs: ledger.nowMs,
   };
   transfer.lightningSend = send;
-  ledger.lightningSendsById.set(send.id, send);
   scheduleTask(ledger, { kind: 'routePayment', transfer, send, invoice });
   return send;
 }

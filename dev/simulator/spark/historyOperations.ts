@@ -11,8 +11,6 @@ const HASH_QUERY_LIMIT = 50;
 interface TransferQuery {
   limit: number;
   offset: number;
-  createdAfterMs?: number;
-  createdBeforeMs?: number;
 }
 
 interface TokenTransactionQuery {
@@ -34,14 +32,13 @@ interface TokenTransactionPage {
 /** Returns transfers newest first. */
 export function getTransfers(
   { wallet }: Caller,
-  { limit, offset, createdAfterMs = -Infinity, createdBeforeMs = Infinity }: TransferQuery,
+  { limit, offset }: TransferQuery,
 ): { transfers: TransferRecord[]; offset: number } {
   const pageSize = Math.min(limit || MAX_PAGE_SIZE, MAX_PAGE_SIZE);
   const transfers = wallet.transfers
     .filter(({ isVisible }) => isVisible)
     .map(({ row }) => row)
     .reverse()
-    .filter(({ createdAtMs }) => createdAtMs > createdAfterMs && createdAtMs < createdBeforeMs)
     .slice(offset, offset + pageSize);
   return { transfers, offset: transfers.length === pageSize ? offset + pageSize : -1 };
 }

@@ -1,11 +1,7 @@
 import { issueWalletInvoice } from '../ledger/invoices';
 import type { InvoiceOptions } from '../ledger/invoices';
 import type { Ledger } from '../ledger/ledger';
-import type {
-  LightningReceiveRecord,
-  LightningSendRecord,
-  TransferRecord,
-} from '../ledger/records';
+import type { LightningReceiveRecord, TransferRecord } from '../ledger/records';
 import { getAvailableSats, getIncomingSats, sendSats } from '../ledger/sats';
 import { getTokenBalance, sendTokens } from '../ledger/tokens';
 import type { TokenTransfer } from '../ledger/tokens';
@@ -121,10 +117,6 @@ export const sparkOperations = {
     { id }: { id: string },
   ): LightningReceiveRecord | null {
     return ledger.lightningReceivesById.get(id) ?? null;
-  },
-
-  getLightningSendRequest({ ledger }: Caller, { id }: { id: string }): LightningSendRecord | null {
-    return ledger.lightningSendsById.get(id) ?? null;
   },
 };
 

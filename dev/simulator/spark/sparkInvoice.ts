@@ -9,9 +9,9 @@ import { sha256 } from '@noble/hashes/sha2';
 import { hex, utf8 } from '@scure/base';
 
 import { decodeMessage, encodeAddress, encodeMessage } from './address';
-import type { MessageField, SparkNetwork } from './address';
+import type { MessageField } from './address';
 
-const NETWORK_MAGIC = { MAINNET: 0xd9b4bef9, REGTEST: 0xdab5bffa };
+const REGTEST_MAGIC = 0xdab5bffa;
 const INVOICE_VERSION = 1n;
 
 export interface KeyPair {
@@ -53,11 +53,10 @@ function encodePayment({ rawTokenIdentifier, amount }: SparkInvoiceFields): {
   };
 }
 
-/** Encodes and signs a Spark invoice. `id` is a 16-byte UUID. */
+/** Encodes and signs a regtest Spark invoice. `id` is a 16-byte UUID. */
 export function encodeSparkInvoice(
   fields: SparkInvoiceFields & { id: Uint8Array },
   receiver: KeyPair,
-  network: SparkNetwork,
 ): string {
   const payment = encodePayment(fields);
   const memo = fields.memo === undefined ? undefined : utf8.decode(fields.memo);
@@ -66,7 +65,7 @@ export function encodeSparkInvoice(
   const signedParts = [
     numberToBytesBE(INVOICE_VERSION, 4),
     fields.id,
-    sha256(numberToBytesBE(NETWORK_MAGIC[network], 4)),
+    sha256(numberToBytesBE(REGTEST_MAGIC, 4)),
     hex.decode(receiver.identityKey),
     ...payment.signedParts,
     memo ?? new Uint8Array(),
@@ -85,7 +84,7 @@ export function encodeSparkInvoice(
     [7, expirySeconds ? encodeMessage([[1, expirySeconds]]) : undefined],
     payment.field,
   ]);
-  return encodeAddress(receiver.identityKey, network, [
+  return encodeAddress(receiver.identityKey, 'REGTEST', [
     [2, message],
     [3, signature],
   ]);

@@ -4,11 +4,9 @@ import { MSAT_PER_SAT } from '../../domain/money/units';
 import { summarizeBolt11 } from '../../domain/payment-input/bolt11Summary';
 import { hashSparkInvoice } from '../../domain/payments/payee';
 import { sanitizeText } from '../../domain/text/sanitizeText';
-import type { SparkResult } from './sparkSdk';
+import type { LightningReceiveRequest, LightningSendRequest, SparkResult } from './sparkSdk';
 
 type SdkTransfer = SparkResult<'transfer'>;
-type SendRequest = NonNullable<SparkResult<'getLightningSendRequest'>>;
-type ReceiveRequest = SparkResult<'createLightningInvoice'>;
 
 const RETURNED_STATUSES: SdkTransfer['status'][] = [
   'TRANSFER_STATUS_EXPIRED',
@@ -26,7 +24,9 @@ const HANDED_OVER_STATUSES: SdkTransfer['status'][] = [
 ];
 
 /** The transfer's own status decides in any other case, and alone proves that funds are back. */
-const SEND_REQUEST_STATUSES: Partial<Record<`${SendRequest['status']}`, Transfer['status']>> = {
+const SEND_REQUEST_STATUSES: Partial<
+  Record<`${LightningSendRequest['status']}`, Transfer['status']>
+> = {
   LIGHTNING_PAYMENT_SUCCEEDED: 'completed',
   PREIMAGE_PROVIDED: 'completed',
   TRANSFER_COMPLETED: 'completed',
@@ -37,19 +37,19 @@ const SEND_REQUEST_STATUSES: Partial<Record<`${SendRequest['status']}`, Transfer
   USER_SWAP_RETURNED: 'refunding',
 };
 
-function getSendRequest({ userRequest }: SdkTransfer): SendRequest | undefined {
+function getSendRequest({ userRequest }: SdkTransfer): LightningSendRequest | undefined {
   return userRequest?.typename === 'LightningSendRequest'
-    ? (userRequest as SendRequest)
+    ? (userRequest as LightningSendRequest)
     : undefined;
 }
 
-function getReceiveRequest({ userRequest }: SdkTransfer): ReceiveRequest | undefined {
+function getReceiveRequest({ userRequest }: SdkTransfer): LightningReceiveRequest | undefined {
   return userRequest?.typename === 'LightningReceiveRequest'
-    ? (userRequest as ReceiveRequest)
+    ? (userRequest as LightningReceiveRequest)
     : undefined;
 }
 
-function getFeeSats({ fee }: SendRequest): bigint {
+function getFeeSats({ fee }: LightningSendRequest): bigint {
   const unit: `${typeof fee.originalUnit}` = fee.originalUnit;
   return divideRoundingUp(BigInt(fee.originalValue), unit === 'MILLISATOSHI' ? MSAT_PER_SAT : 1n);
 }

@@ -5,15 +5,12 @@ export type SparkClient = Pick<
   SparkWallet,
   | 'cleanup'
   | 'createLightningInvoice'
-  | 'createTokensInvoice'
   | 'experimental_syncWallet'
   | 'fulfillSparkInvoice'
   | 'getBalance'
   | 'getIdentityPublicKey'
   | 'getLightningReceiveRequest'
   | 'getLightningSendFeeEstimate'
-  | 'getLightningSendRequest'
-  | 'getSparkAddress'
   | 'getTransfer'
   | 'getTransfers'
   | 'payLightningInvoice'
@@ -35,3 +32,11 @@ export type LoadSparkSdk = () => Promise<SparkSdk>;
 export type SparkResult<Method extends keyof SparkClient> = Awaited<
   ReturnType<SparkClient[Method]>
 >;
+
+/** The Lightning provider's record of a send. */
+export type LightningSendRequest = Extract<
+  SparkResult<'payLightningInvoice'>,
+  { typename: string }
+>;
+
+export type LightningReceiveRequest = SparkResult<'createLightningInvoice'>;
