@@ -2,7 +2,7 @@ import { createFakeSecureStorage } from '../dev/fakes/device/fakeSecureStorage';
 import type { AuthenticationResult } from '../src/services/device/deviceServices';
 import { Keystore } from '../src/services/keystore/keystore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
-import { PHRASE } from './phrases';
+import { WORDS } from './phrases';
 
 export function createEmptyKeystore(secureItems = new Map<string, string>()) {
   const secureStore = createMemoryKeyValueStore(secureItems);
@@ -16,10 +16,10 @@ export function createEmptyKeystore(secureItems = new Map<string, string>()) {
   return { keystore, secureStore, keyValueStore, authenticate };
 }
 
-/** A keystore that holds the wallet of `PHRASE`. */
+/** A keystore that holds the wallet of `WORDS`. */
 export async function createKeystoreWithWallet() {
   const fixture = createEmptyKeystore();
-  const { keys } = await fixture.keystore.restoreWallet(PHRASE.split(' '));
+  const { keys } = await fixture.keystore.restoreWallet(WORDS);
   fixture.authenticate.mockClear();
   return { ...fixture, keys };
 }

@@ -8,7 +8,6 @@ import {
 import { createSimulator, type Simulator } from '../dev/simulator/createSimulator';
 import type { Fault } from '../dev/simulator/faults';
 import type { AppConfig } from '../src/dependencies';
-import type { Money } from '../src/domain/money/money';
 import { parsePaymentInput } from '../src/domain/payment-input/parsePaymentInput';
 import type { ConversionRequest, PaymentRequest } from '../src/domain/payments/quote';
 import { deriveWalletKeys } from '../src/services/keystore/keyDerivation';
@@ -28,9 +27,6 @@ export const WALLET_CONFIG: AppConfig = {
   version: '1.0.0',
 };
 
-export const buildSats = (amountMinor: bigint): Money => ({ kind: 'bitcoin', amountMinor });
-export const buildCents = (amountMinor: bigint): Money => ({ kind: 'cash', amountMinor });
-
 interface HarnessOptions {
   sats?: bigint;
   usdbBaseUnits?: bigint;
@@ -39,14 +35,6 @@ interface HarnessOptions {
   overrideClient?: (client: SparkClient) => Partial<SparkClient>;
   simulator?: Simulator;
   items?: Map<string, string>;
-}
-
-/** Puts the app's and the simulator's clocks under the control of `advanceTime`. */
-export function installFakeClock() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
 }
 
 /** Opens the real wallet services on an in-process simulator. Needs `installFakeClock`. */

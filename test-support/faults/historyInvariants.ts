@@ -1,7 +1,7 @@
 import { getTokenBalance } from '../../dev/simulator/ledger/tokens';
 import type { Transaction } from '../../src/domain/history/transaction';
 import type { WalletSnapshot } from '../../src/services/wallet/walletState';
-import { buildCents, buildSats } from '../walletHarness';
+import { buildCents, buildSats } from '../buildMoney';
 import type { LedgerRow } from './ledgerRows';
 import type { Network } from './network';
 

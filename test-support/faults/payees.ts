@@ -1,6 +1,6 @@
 import { decodeAddress } from '../../dev/simulator/spark/address';
 import type { BalanceKind, Money } from '../../src/domain/money/money';
-import { buildCents, buildSats } from '../walletHarness';
+import { buildCents, buildSats } from '../buildMoney';
 import type { Network } from './network';
 import type { PaymentAction } from './steps';
 

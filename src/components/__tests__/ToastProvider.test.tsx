@@ -1,6 +1,8 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { advanceTime } from '../../../test-support/advanceTime';
+import { installFakeClock } from '../../../test-support/fakeClock';
 import { Button } from '../Button';
 import { SheetFrame } from '../SheetFrame';
 import { useToast } from '../ToastProvider';
@@ -17,12 +19,7 @@ function ToastExample({ hasSheet = false }) {
   );
 }
 
-function advanceTime(durationMs: number) {
-  act(() => jest.advanceTimersByTime(durationMs));
-}
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 test('announces the message', async () => {
   await renderThemed(<ToastExample />);
@@ -36,9 +33,9 @@ test('removes the toast after its timeout and exit animation', async () => {
   await renderThemed(<ToastExample />);
   await fireEventAsync.press(screen.getByText('Copy'));
 
-  advanceTime(3500);
+  await advanceTime(3500);
   expect(screen.getByText('Copied')).toBeOnTheScreen();
-  advanceTime(200);
+  await advanceTime(200);
 
   expect(screen.queryByText('Copied')).toBeNull();
 });
@@ -46,10 +43,10 @@ test('removes the toast after its timeout and exit animation', async () => {
 test('replaces the current toast and restarts the timeout', async () => {
   await renderThemed(<ToastExample />);
   await fireEventAsync.press(screen.getByText('Copy'));
-  advanceTime(3500);
+  await advanceTime(3500);
 
   await fireEventAsync.press(screen.getByText('Save'));
-  advanceTime(3000);
+  await advanceTime(3000);
 
   expect(screen.queryByText('Copied')).toBeNull();
   expect(screen.getByText('Saved')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../../../test-support/durations';
 import { getCardStage, listPresetAmounts } from '../cardPurchase';
 
-const HOUR_MS = 3_600_000;
 const PURCHASE = { amountCents: 5_000n, feeCents: 150n, totalCents: 5_150n, statusChangedAtMs: 0 };
 
 test.each([

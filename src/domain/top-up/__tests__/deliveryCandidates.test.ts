@@ -1,7 +1,7 @@
+import { HOUR_MS } from '../../../../test-support/durations';
 import type { TopUp } from '../../history/topUp';
 import { listDeliveryCandidates } from '../deliveryCandidates';
 
-const HOUR_MS = 3_600_000;
 const RECEIPT = { id: 'receipt', balance: 'cash', createdAt: '2027-01-09T12:00:00Z' } as const;
 
 function buildTopUp(status: TopUp['status'], ageHours = 1): TopUp {

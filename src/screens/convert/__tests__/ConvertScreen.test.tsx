@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { installBackButton } from '../../../../test-support/backButton';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import {
   expectEnabled,
@@ -9,7 +10,6 @@ import {
   pressControl,
   pressKeys,
 } from '../../../../test-support/screenActions';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 const pressBack = installBackButton();

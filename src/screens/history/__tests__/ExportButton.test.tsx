@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderApp, renderUnlockedApp } from '../../../../test-support/renderApp';
 import { createTestWallet } from '../../../../test-support/testWallet';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

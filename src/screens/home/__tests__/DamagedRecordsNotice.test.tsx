@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test-support/advanceTime';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 const NOTICE = "Some saved details can't be read.";
 const POLL_INTERVAL_MS = 5_000;

@@ -4,6 +4,8 @@ import { RefreshControl } from 'react-native';
 
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { advanceTime } from '../../../../test-support/advanceTime';
+import { MINUTE_MS } from '../../../../test-support/durations';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { createMemoryKeyValueStore } from '../../../../test-support/memoryKeyValueStore';
 import { renderApp, renderUnlockedApp } from '../../../../test-support/renderApp';
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
@@ -16,7 +18,6 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(() => Promise.resolve()),
 }));
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 5_000;
 const FUNDS = { cashCents: 24_860n, sats: 1_284_300n };
 
@@ -29,13 +30,7 @@ async function renderHome(options: Parameters<typeof renderUnlockedApp>[0] = {})
   return app;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({
-    now: new Date('2027-01-09T09:12'),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-});
-afterEach(() => jest.useRealTimers());
+installFakeClock(new Date('2027-01-09T09:12'));
 
 test('renders nothing while polling finds no change', async () => {
   await renderHome();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import {
   expectEnabled,
@@ -7,7 +8,6 @@ import {
   openConfirm,
   pressControl,
 } from '../../../../test-support/screenActions';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

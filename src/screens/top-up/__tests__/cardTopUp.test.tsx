@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { installBackButton } from '../../../../test-support/backButton';
+import { MINUTE_MS } from '../../../../test-support/durations';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import { expectText, pressControl, pressKeys } from '../../../../test-support/screenActions';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
 import { buildPurchaseResponse } from '../../../../test-support/topUpResponses';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 const CHECKOUT_URL = 'https://checkout.example/purchase';
-const MINUTE_MS = 60_000;
 
 installFakeClock();
 const pressBack = installBackButton();

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test-support/advanceTime';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
 import { expectText, pressControl, pressKeys } from '../../../../test-support/screenActions';
 import { buildErrorResponse, type BackendRoutes } from '../../../../test-support/stubBackend';
 import { buildDepositResponse, DEPOSIT_LIFETIME_MS } from '../../../../test-support/topUpResponses';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 const STATUS_ROUTE = 'GET /deposits/deposit';
 const TRON_ROUTE = { token: 'USDT', chain: 'tron', chainName: 'Tron', minAmount: '5.00' };

@@ -1,5 +1,6 @@
 import { createHash, createPublicKey, verify } from 'node:crypto';
 
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
 import { deriveWalletKeys } from '../../keystore/keyDerivation';
 import { createApiClient, unwrapReply } from '../apiClient';
@@ -44,8 +45,7 @@ function buildClockSkewResponse() {
   return buildErrorResponse(401, 'clock_skew', { serverTime: SERVER_TIME_SEC });
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 test('signs a GET with its query as sent', async () => {
   const { api, requests } = createClient(() => Response.json({ available: true }));

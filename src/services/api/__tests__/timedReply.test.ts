@@ -1,14 +1,14 @@
+import { MINUTE_MS } from '../../../../test-support/durations';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import {
   buildDepositResponse,
   buildPurchaseResponse,
 } from '../../../../test-support/topUpResponses';
-import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 import { isPriceStale } from '../../../domain/money/price';
 import { getCardStage } from '../../../domain/top-up/cardPurchase';
 import { getDepositStage } from '../../../domain/top-up/chainDeposit';
 import { unwrapTimedReply } from '../timedReply';
-
-const MINUTE_MS = 60_000;
 
 installFakeClock();
 

@@ -1,10 +1,11 @@
 import { DEFAULT_SIMULATOR_URL } from '../../../../dev/simulator/constants';
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { buildErrorResponse } from '../../../../test-support/stubBackend';
 import {
   buildDepositResponse,
   buildPurchaseResponse,
 } from '../../../../test-support/topUpResponses';
-import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

@@ -1,3 +1,4 @@
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { TimeoutError } from '../../timing/runWithTimeout';
 import { withTimeout } from '../fetchWithTimeout';
 
@@ -11,8 +12,7 @@ function fetchUntilAborted(_input, { signal }) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 test('returns the response with its body unread', async () => {
   const fetch = withTimeout(async () => Response.json({ id: 1 }, { status: 201 }), TIMEOUT_MS);

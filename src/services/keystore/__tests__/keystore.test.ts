@@ -4,11 +4,8 @@ import {
   createEmptyKeystore,
   createKeystoreWithWallet,
 } from '../../../../test-support/keystoreFixture';
-import { OTHER_PHRASE, PHRASE } from '../../../../test-support/phrases';
+import { OTHER_WORDS, PHRASE, WORDS } from '../../../../test-support/phrases';
 import secureItemsV1 from './secureItemsV1.json';
-
-const WORDS = PHRASE.split(' ');
-const OTHER_WORDS = OTHER_PHRASE.split(' ');
 
 describe('createWallet', () => {
   test('generates a different valid 12-word phrase each time', async () => {

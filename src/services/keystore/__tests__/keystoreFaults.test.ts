@@ -2,10 +2,7 @@ import {
   createEmptyKeystore,
   createKeystoreWithWallet,
 } from '../../../../test-support/keystoreFixture';
-import { OTHER_PHRASE, PHRASE } from '../../../../test-support/phrases';
-
-const WORDS = PHRASE.split(' ');
-const OTHER_WORDS = OTHER_PHRASE.split(' ');
+import { OTHER_WORDS, WORDS } from '../../../../test-support/phrases';
 
 describe('after a reinstall that kept only the keychain', () => {
   test('the wallet is locked and Create is refused', async () => {

@@ -1,5 +1,6 @@
 import { decodeAddress, encodeAddress } from '../../../../dev/simulator/spark/address';
-import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
+import { installFakeClock } from '../../../../test-support/fakeClock';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 import { injectSendFault } from './paymentRoutes';
 
 installFakeClock();

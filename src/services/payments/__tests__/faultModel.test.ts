@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { runSequence } from '../../../../test-support/faults/runSequence';
 import { sequenceArbitrary } from '../../../../test-support/faults/steps';
-import { installFakeClock } from '../../../../test-support/walletHarness';
 
 /** `npm run test:faults` sets `faultRun`. */
 const { faultRun } = globalThis as { faultRun?: { seed: number; numRuns: number } };

@@ -1,9 +1,6 @@
-import {
-  buildCents,
-  buildSats,
-  installFakeClock,
-  openWalletHarness,
-} from '../../../../test-support/walletHarness';
+import { buildCents, buildSats } from '../../../../test-support/buildMoney';
+import { installFakeClock } from '../../../../test-support/fakeClock';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

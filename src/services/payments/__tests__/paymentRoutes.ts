@@ -1,8 +1,5 @@
-import {
-  buildCents,
-  buildSats,
-  type openWalletHarness,
-} from '../../../../test-support/walletHarness';
+import { buildCents, buildSats } from '../../../../test-support/buildMoney';
+import { type openWalletHarness } from '../../../../test-support/walletHarness';
 
 type Harness = Awaited<ReturnType<typeof openWalletHarness>>;
 

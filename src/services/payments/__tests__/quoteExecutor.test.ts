@@ -1,5 +1,6 @@
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import { runUntilSettled } from '../../../../test-support/faults/virtualTime';
-import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

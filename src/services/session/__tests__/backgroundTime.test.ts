@@ -1,3 +1,4 @@
+import { installFakeClock } from '../../../../test-support/fakeClock';
 import type { AppStatus } from '../../device/deviceServices';
 import { createObservableStore } from '../../observableStore';
 import { watchBackgroundTime } from '../backgroundTime';
@@ -9,8 +10,7 @@ function startWatching(initialStatus: AppStatus = 'active') {
   return { setStatus: appStatus.setValue, onReturn };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 test('reports the time in the background once, before the app is active again', () => {
   const { setStatus, onReturn } = startWatching();

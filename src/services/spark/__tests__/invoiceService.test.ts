@@ -1,4 +1,5 @@
-import { installFakeClock, openWalletHarness } from '../../../../test-support/walletHarness';
+import { installFakeClock } from '../../../../test-support/fakeClock';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 
 installFakeClock();
 

@@ -1,8 +1,5 @@
-import {
-  installFakeClock,
-  openWalletHarness,
-  WALLET_KEYS,
-} from '../../../../test-support/walletHarness';
+import { installFakeClock } from '../../../../test-support/fakeClock';
+import { openWalletHarness, WALLET_KEYS } from '../../../../test-support/walletHarness';
 import { SparkConnection } from '../sparkConnection';
 
 installFakeClock();

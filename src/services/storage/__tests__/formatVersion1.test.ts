@@ -1,7 +1,8 @@
+import { buildCents, buildSats } from '../../../../test-support/buildMoney';
 import { createEmptyKeystore } from '../../../../test-support/keystoreFixture';
 import { PHRASE } from '../../../../test-support/phrases';
 import { createStubBackend } from '../../../../test-support/stubBackend';
-import { buildCents, buildSats, WALLET_CONFIG } from '../../../../test-support/walletHarness';
+import { WALLET_CONFIG } from '../../../../test-support/walletHarness';
 import { HistoryRecords } from '../../history/historyRecords';
 import { PreferencesStore } from '../../session/preferences';
 import { DISMISSED_DAMAGE_COUNT_RECORD } from '../../wallet/dismissedDamageCount';

@@ -1,8 +1,6 @@
-import {
-  buildCents,
-  installFakeClock,
-  openWalletHarness,
-} from '../../../../test-support/walletHarness';
+import { buildCents } from '../../../../test-support/buildMoney';
+import { installFakeClock } from '../../../../test-support/fakeClock';
+import { openWalletHarness } from '../../../../test-support/walletHarness';
 import type { Transaction } from '../../../domain/history/transaction';
 
 installFakeClock();
