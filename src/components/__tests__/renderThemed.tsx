@@ -5,10 +5,10 @@ import { ThemeProvider } from '../ThemeProvider';
 import { ToastProvider } from '../ToastProvider';
 
 /** Resolves once the icon font and the Reduce Motion setting have loaded. */
-export function renderThemed(element: ReactElement, { fontScale = 1 } = {}) {
+export function renderThemed(element: ReactElement, { fontScale = 1, colorScheme = 'light' } = {}) {
   function Providers({ children }: PropsWithChildren) {
     return (
-      <ThemeProvider colorScheme="light" fontScale={fontScale}>
+      <ThemeProvider colorScheme={colorScheme} fontScale={fontScale}>
         <ToastProvider>{children}</ToastProvider>
       </ThemeProvider>
     );

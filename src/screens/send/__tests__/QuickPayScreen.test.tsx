@@ -121,6 +121,15 @@ test('a photo without a code says so', async () => {
   await expectText(/Couldn't find a QR code/);
 });
 
+test('the keyboard neither capitalizes nor corrects a typed address', async () => {
+  await renderUnlockedApp();
+
+  await pressControl('Quick Pay');
+
+  const field = await screen.findByLabelText('Invoice or address');
+  expect(field.props).toMatchObject({ autoCapitalize: 'none', autoCorrect: false });
+});
+
 test('a recovery phrase in the field is cleared', async () => {
   const { wallet } = await renderUnlockedApp();
   await pressControl('Quick Pay');

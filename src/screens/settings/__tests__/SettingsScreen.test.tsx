@@ -58,3 +58,9 @@ test('Delete wallet warns of a refund that has not arrived', async () => {
 
   expect(await screen.findByText('A payment is still pending.')).toBeOnTheScreen();
 });
+
+test('About discloses that Digital Cash payments may be public', async () => {
+  await openSetting(/^About/);
+
+  expect(await screen.findByText(/may see your Digital Cash payments/)).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { installBackButton } from '../../../../test-support/backButton';
 import { installClockOffsets } from '../../../../test-support/clockOffsets';
 import { renderApp, renderUnlockedApp } from '../../../../test-support/renderApp';
 
@@ -8,6 +9,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 const WITH_HIDDEN = { includeHiddenElements: true };
 
 const { advanceClock, shiftWallClock } = installClockOffsets();
+const pressBack = installBackButton();
 
 async function returnFromBackground({ device }: App, durationSec: number, clockChangeSec = 0) {
   await device.updateState({ appStatus: 'background', authenticationResult: 'cancelled' });
@@ -36,6 +38,16 @@ test.each([
 
   expect(screen.getByText('Twofold is locked')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^(Close|Quick Pay)$/, WITH_HIDDEN)).toBeNull();
+});
+
+test('Android Back does not dismiss the lock', async () => {
+  const app = await renderUnlockedApp();
+  await returnFromBackground(app, 300);
+
+  pressBack();
+
+  expect(screen.getByText('Twofold is locked')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Quick Pay', WITH_HIDDEN)).toBeNull();
 });
 
 test('prompts once, and again only on Retry', async () => {
