@@ -2,7 +2,7 @@ import { OTHER_PHRASE } from '../test-support/phrases';
 import { expect, test } from './support/fixtures';
 import { restartLocked, submitPhrase } from './support/onboarding';
 
-test('after 5 minutes in the background, an open sheet gives way to Unlock', async ({
+test('after 5 minutes in the background, Unlock replaces an open sheet', async ({
   page,
   device,
 }) => {

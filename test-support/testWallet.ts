@@ -7,7 +7,7 @@ import { generatePhrase } from '../src/services/keystore/seedMaterial';
 import type { WalletKeys } from '../src/services/keystore/walletKeys';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
-interface Funds {
+export interface Funds {
   cashCents?: bigint;
   sats?: bigint;
 }

@@ -112,7 +112,7 @@ export async function openWalletHarness(options: HarnessOptions = {}) {
     convertFunds: async (request: ConversionRequest) =>
       services.quoteExecutor.executeQuote(await services.conversionQuoter.quoteConversion(request)),
 
-    /** Polls until everything that no fault holds up has settled. */
+    /** Polls until everything that no fault delays has settled. */
     async settleWallet() {
       for (let pollIndex = 0; pollIndex < 3; pollIndex += 1) await advanceTime(10_000);
     },

@@ -113,7 +113,7 @@ test('Claim is disabled while the server is unreachable, until Retry succeeds', 
   await expect(claimButton).toBeEnabled();
 });
 
-test('a claim made on another phone in the meantime wins', async ({ page, device }) => {
+test('a concurrent claim from another phone takes precedence', async ({ page, device }) => {
   const wallet = await device.launchUnlockedApp();
   await openClaimAddress(page);
   await page.getByLabel('Choose a name').fill(generateUsername());

@@ -2,7 +2,7 @@ import { Device } from './device';
 import { createNetwork } from './network';
 import { createPayee } from './payees';
 import type { Step } from './steps';
-import { shouldRetry, tryIntent, type Intent } from './user';
+import { shouldRetry, attemptIntent, type Intent } from './user';
 import { waitForDuration } from './virtualTime';
 
 const SEND_OPERATIONS = ['payLightningInvoice', 'transfer', 'transferTokens'] as const;
@@ -27,10 +27,16 @@ export class Scenario {
 
     const target = await this.startAction(step.action, device);
     if (target) {
-      const intent = { device, target, tapCount: step.tapCount, tryCount: 0, confirmations: [] };
+      const intent = {
+        device,
+        target,
+        tapCount: step.tapCount,
+        attemptCount: 0,
+        confirmations: [],
+      };
       this.intents.push(intent);
       const pollTimer = setTimeout(() => void device.pollWallet(), CONCURRENT_POLL_DELAY_MS);
-      await tryIntent(intent, () => {
+      await attemptIntent(intent, () => {
         scheduleDeviceFaults();
         if (step.isPollingAtPress) void device.pollWallet();
       });
@@ -51,7 +57,7 @@ export class Scenario {
     for (const intent of this.intents) {
       if (!(await shouldRetry(intent))) continue;
       this.recordEvent('retry');
-      await tryIntent(intent);
+      await attemptIntent(intent);
     }
   }
 

@@ -8,7 +8,7 @@ import type { WalletServices } from '../../src/services/wallet/walletServices';
 import type { Device } from './device';
 import type { Payee } from './payees';
 
-const MAX_TRY_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 
 interface ShownQuote {
   quote: Quote;
@@ -27,7 +27,7 @@ export interface Intent {
   device: Device;
   target: { payee: Payee } | { conversion: ConversionRequest };
   tapCount: number;
-  tryCount: number;
+  attemptCount: number;
   confirmations: Confirmation[];
 }
 
@@ -53,8 +53,8 @@ function rethrowUnexpectedError(error: unknown): undefined {
 }
 
 /** Goes from scanning to the result once. `onConfirm` runs just before the press. */
-export async function tryIntent(intent: Intent, onConfirm?: () => void): Promise<void> {
-  intent.tryCount += 1;
+export async function attemptIntent(intent: Intent, onConfirm?: () => void): Promise<void> {
+  intent.attemptCount += 1;
   const { services, raceKill } = await intent.device.openApp();
   const shown = await raceKill(fetchQuote(services, intent.target)).catch(rethrowUnexpectedError);
   if (!shown) return;
@@ -73,8 +73,12 @@ export async function tryIntent(intent: Intent, onConfirm?: () => void): Promise
 }
 
 /** The user tries again once every press has given an error, a failed or expired row, or no row. */
-export async function shouldRetry({ device, tryCount, confirmations }: Intent): Promise<boolean> {
-  if (tryCount >= MAX_TRY_COUNT) return false;
+export async function shouldRetry({
+  device,
+  attemptCount,
+  confirmations,
+}: Intent): Promise<boolean> {
+  if (attemptCount >= MAX_ATTEMPT_COUNT) return false;
   const history = await device.readHistory();
   return confirmations.every(
     ({ quote, result }) =>

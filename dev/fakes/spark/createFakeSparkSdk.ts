@@ -10,7 +10,7 @@ import {
   queryTokenTransactionsByTxHashes,
   queryTokenTransactionsWithFilters,
 } from './tokenQueries';
-import { toReceiveRequest, toWalletTransfer } from './transferResults';
+import { buildReceiveRequest, buildWalletTransfer } from './transferResults';
 import { transferSats, transferTokens } from './transfers';
 
 function createClient(session: Session): SparkClient {
@@ -35,17 +35,19 @@ function createClient(session: Session): SparkClient {
 
     async getLightningReceiveRequest(id) {
       const receive = await callSimulator(session, 'getLightningReceiveRequest', { id });
-      return receive && toReceiveRequest(receive);
+      return receive && buildReceiveRequest(receive);
     },
 
     async getTransfer(id) {
       const transfer = await callSimulator(session, 'getTransfer', { id });
-      return transfer && toWalletTransfer(transfer, identityKey);
+      return transfer && buildWalletTransfer(transfer, identityKey);
     },
 
     async getTransfers(limit = 20, offset = 0) {
       const page = await callSimulator(session, 'getTransfers', { limit, offset });
-      const transfers = page.transfers.map((transfer) => toWalletTransfer(transfer, identityKey));
+      const transfers = page.transfers.map((transfer) =>
+        buildWalletTransfer(transfer, identityKey),
+      );
       return { transfers, offset: page.offset };
     },
 

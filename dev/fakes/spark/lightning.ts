@@ -1,7 +1,7 @@
 import { createValidationError } from './sdkErrors';
 import { callSimulator } from './session';
 import type { SdkParams, SdkResult, Session } from './session';
-import { toReceiveRequest, toSendRequest } from './transferResults';
+import { buildReceiveRequest, buildSendRequest } from './transferResults';
 
 const DEFAULT_EXPIRY_SEC = 30 * 24 * 60 * 60;
 const MAX_MEMO_LENGTH = 639;
@@ -36,7 +36,7 @@ export async function createLightningInvoice(
     memo,
     expirySec: expirySeconds,
   });
-  return toReceiveRequest(receive);
+  return buildReceiveRequest(receive);
 }
 
 export async function payLightningInvoice(
@@ -49,5 +49,5 @@ export async function payLightningInvoice(
     const message = `Invoice network: ${invoiceNetwork} does not match wallet network: ${walletNetwork}`;
     throw createValidationError(message, 'invoice', invoiceNetwork);
   }
-  return toSendRequest(await callSimulator(session, 'payLightningInvoice', params));
+  return buildSendRequest(await callSimulator(session, 'payLightningInvoice', params));
 }

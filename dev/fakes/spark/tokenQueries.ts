@@ -15,7 +15,7 @@ const DEFAULT_PAGE_SIZE = 50;
 type QueryResponse = SdkResult<'queryTokenTransactionsWithFilters'>;
 type TokenIdentifier = SdkParams<'transferTokens'>['tokenIdentifier'];
 
-function toTokenTransaction(
+function buildSdkTokenTransaction(
   record: TokenTransactionRecord,
 ): QueryResponse['tokenTransactionsWithStatus'][number] {
   const tokenIdentifier = decodeBech32m(record.tokenIdentifier).payload;
@@ -75,7 +75,7 @@ export async function queryTokenTransactionsByTxHashes(
 ): Promise<QueryResponse> {
   const records = await callSimulator(session, 'queryTokenTransactionsByTxHashes', { hashes });
   return {
-    tokenTransactionsWithStatus: records.map(toTokenTransaction),
+    tokenTransactionsWithStatus: records.map(buildSdkTokenTransaction),
     offset: -1,
     pageResponse: undefined,
   };
@@ -96,7 +96,7 @@ export async function queryTokenTransactionsWithFilters(
   const page = await callSimulator(session, 'queryTokenTransactionsWithFilters', query);
   const { transactions, ...pageResponse } = page;
   return {
-    tokenTransactionsWithStatus: transactions.map(toTokenTransaction),
+    tokenTransactionsWithStatus: transactions.map(buildSdkTokenTransaction),
     offset: 0,
     pageResponse,
   };

@@ -14,20 +14,20 @@ type CurrencyAmount = LightningSendRequest['fee'];
 
 const NETWORK = 'REGTEST' as LightningSendRequest['network'];
 
-function toCurrencyAmount(value: bigint, unit: 'SATOSHI' | 'MILLISATOSHI'): CurrencyAmount {
+function buildCurrencyAmount(value: bigint, unit: 'SATOSHI' | 'MILLISATOSHI'): CurrencyAmount {
   return { originalValue: Number(value), originalUnit: unit as CurrencyAmount['originalUnit'] };
 }
 
-function toProviderTransfer(
+function buildProviderTransfer(
   sparkId: string,
   amountSats: bigint,
   userRequestId: string,
 ): LightningSendRequest['transfer'] {
-  const totalAmount = toCurrencyAmount(amountSats, 'SATOSHI');
+  const totalAmount = buildCurrencyAmount(amountSats, 'SATOSHI');
   return { sparkId, totalAmount, userRequestId } as LightningSendRequest['transfer'];
 }
 
-export function toSendRequest(send: LightningSendRecord): LightningSendRequest {
+export function buildSendRequest(send: LightningSendRecord): LightningSendRequest {
   return {
     typename: 'LightningSendRequest',
     id: send.id,
@@ -35,16 +35,16 @@ export function toSendRequest(send: LightningSendRecord): LightningSendRequest {
     updatedAt: new Date(send.updatedAtMs).toISOString(),
     network: NETWORK,
     encodedInvoice: send.encodedInvoice,
-    fee: toCurrencyAmount(send.feeSats * 1_000n, 'MILLISATOSHI'),
+    fee: buildCurrencyAmount(send.feeSats * 1_000n, 'MILLISATOSHI'),
     // The SDK sends the caller's key to the operators only. The provider sees the transfer id.
     idempotencyKey: send.transferId,
     status: send.status as LightningSendRequest['status'],
-    transfer: toProviderTransfer(send.transferId, send.amountSats + send.feeSats, send.id),
+    transfer: buildProviderTransfer(send.transferId, send.amountSats + send.feeSats, send.id),
     paymentPreimage: send.preimage,
   };
 }
 
-export function toReceiveRequest(receive: LightningReceiveRecord): LightningReceiveRequest {
+export function buildReceiveRequest(receive: LightningReceiveRecord): LightningReceiveRequest {
   const { id, payment } = receive;
   const createdAt = new Date(receive.createdAtMs).toISOString();
   return {
@@ -57,18 +57,18 @@ export function toReceiveRequest(receive: LightningReceiveRecord): LightningRece
       encodedInvoice: receive.encodedInvoice,
       bitcoinNetwork: NETWORK,
       paymentHash: receive.paymentHash,
-      amount: toCurrencyAmount(receive.amountMsat, 'MILLISATOSHI'),
+      amount: buildCurrencyAmount(receive.amountMsat, 'MILLISATOSHI'),
       createdAt,
       expiresAt: new Date(receive.expiresAtMs).toISOString(),
       memo: receive.memo,
     },
     status: receive.status as LightningReceiveRequest['status'],
-    transfer: payment && toProviderTransfer(payment.transferId, payment.amountSats, id),
+    transfer: payment && buildProviderTransfer(payment.transferId, payment.amountSats, id),
     paymentPreimage: payment?.preimage,
   };
 }
 
-export function toWalletTransfer(
+export function buildWalletTransfer(
   transfer: TransferRecord,
   identityKey: string,
 ): SdkResult<'transfer'> {
@@ -87,8 +87,8 @@ export function toWalletTransfer(
     type: transfer.type,
     transferDirection: transfer.receiverKey === identityKey ? 'INCOMING' : 'OUTGOING',
     userRequest: lightningSend
-      ? toSendRequest(lightningSend)
-      : lightningReceive && toReceiveRequest(lightningReceive),
+      ? buildSendRequest(lightningSend)
+      : lightningReceive && buildReceiveRequest(lightningReceive),
     sparkInvoice: transfer.sparkInvoice,
   };
 }

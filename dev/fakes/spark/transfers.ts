@@ -6,7 +6,7 @@ import type { SparkParams } from '../../simulator/spark/operations';
 import { FakeSparkError, createValidationError } from './sdkErrors';
 import { callSimulator } from './session';
 import type { SdkParams, SdkResult, Session } from './session';
-import { toWalletTransfer } from './transferResults';
+import { buildWalletTransfer } from './transferResults';
 
 export const LEGACY_ADDRESS_PREFIXES = { MAINNET: 'sp', REGTEST: 'sprt' };
 
@@ -48,7 +48,7 @@ export async function submitSatsTransfer(
   if (params.amountSats <= 0n) {
     throw createValidationError('Amount must be greater than 0', 'amountSats', params.amountSats);
   }
-  return toWalletTransfer(await callSimulator(session, 'transfer', params), session.identityKey);
+  return buildWalletTransfer(await callSimulator(session, 'transfer', params), session.identityKey);
 }
 
 export async function submitTokenTransfer(

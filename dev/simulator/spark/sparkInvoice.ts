@@ -28,7 +28,7 @@ interface SparkInvoiceFields {
   expiresAtMs?: number;
 }
 
-function toExpirySeconds({ expiresAtMs = 0 }: SparkInvoiceFields): bigint {
+function getExpirySeconds({ expiresAtMs = 0 }: SparkInvoiceFields): bigint {
   return BigInt(Math.floor(expiresAtMs / 1000));
 }
 
@@ -61,7 +61,7 @@ export function encodeSparkInvoice(
   const payment = encodePayment(fields);
   const memo = fields.memo === undefined ? undefined : utf8.decode(fields.memo);
   const senderKey = fields.senderKey === undefined ? undefined : hex.decode(fields.senderKey);
-  const expirySeconds = toExpirySeconds(fields);
+  const expirySeconds = getExpirySeconds(fields);
   const signedParts = [
     numberToBytesBE(INVOICE_VERSION, 4),
     fields.id,

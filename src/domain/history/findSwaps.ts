@@ -31,7 +31,7 @@ function lacksReturnTransferId({ deposit, order }: Swap): boolean {
 
 /**
  * Funds can arrive seconds before Orchestra names the transfer. Until it does, the earliest similar
- * transfer stands in, so that the action stays one row. This never decides the swap's status.
+ * transfer is used, so that the action stays one row. This never decides the swap's status.
  */
 function attachLikelyReturnTransfers(swaps: Swap[], { transfers, topUps }: SwapSources): void {
   const claimedIds = new Set([

@@ -34,7 +34,7 @@ export function describeSwap(
   };
 }
 
-/** Orchestra's word is not enough: funds have arrived only when the wallet network says so. */
+/** Funds have arrived only when the wallet network confirms it, whatever `order` reports. */
 function hasReturnArrived(order: SwapOrder, returnTransfer: Transfer | undefined): boolean {
   return (
     hasPaidInvoice(order) ||

@@ -4,7 +4,7 @@ import { formatTimestamp, sumChanges } from './transactionFields';
 import type { Transfer } from './transfer';
 import { getTransferTransaction } from './transferTransaction';
 
-/** A top-up is completed only by its `delivery` on the wallet network, never by the backend's word. */
+/** Only its `delivery` on the wallet network completes a top-up, whatever the backend reports. */
 export function buildTopUpTransaction(topUp: TopUp, delivery: Transfer | undefined): Transaction {
   const description = {
     id: topUp.id,

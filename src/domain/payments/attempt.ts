@@ -43,7 +43,7 @@ export const attemptSchema = v.object({
   createdAtMs: v.number(),
   /**
    * `unconfirmed`: the transfer may or may not have reached the network. `accepted`: it did.
-   * `expired`: it was refused late or left no trace in time, although a later trace still wins.
+   * `expired`: it was refused late or left no trace in time, although a later trace overrides it.
    */
   state: v.picklist(['unconfirmed', 'accepted', 'expired']),
   /** Set only when the network or Orchestra has named it. */

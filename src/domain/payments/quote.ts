@@ -33,7 +33,7 @@ export interface PaymentQuote extends Quote, Debit {
   balance: BalanceKind;
   /** What the payee receives. */
   output: Money;
-  /** Why Digital Cash was passed over, if it has funds and the request named no balance. */
+  /** Why Digital Cash was not selected, if it has funds and the request named no balance. */
   cashError?: Error;
 }
 

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { withTimeout } from '../http/fetchWithTimeout';
+import { createFetchWithTimeout } from '../http/fetchWithTimeout';
 import type { WalletKeys } from '../keystore/walletKeys';
 import { ApiError, isErrorResponse } from './apiError';
 import type { paths } from './schema';
@@ -25,7 +25,7 @@ interface Reply<Data> {
 export function createApiClient({ baseUrl, fetch, keys }: ApiClientOptions): ApiClient {
   return createClient<paths>({
     baseUrl,
-    fetch: createSignedFetch(withTimeout(fetch, REQUEST_TIMEOUT_MS), keys),
+    fetch: createSignedFetch(createFetchWithTimeout(fetch, REQUEST_TIMEOUT_MS), keys),
   });
 }
 

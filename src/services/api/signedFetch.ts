@@ -12,7 +12,7 @@ export function createSignedFetch(
   let clockOffsetMs = 0;
 
   function sendRequest(request: Request, parts: SignedParts): Promise<Response> {
-    const timestampSec = Math.floor((Date.now() + clockOffsetMs) / 1000);
+    const timestampSec = Math.floor((Date.now() + clockOffsetMs) / 1_000);
     const headers = new Headers(request.headers);
     for (const [name, value] of Object.entries(buildSignatureHeaders(parts, timestampSec, keys))) {
       headers.set(name, value);
@@ -32,7 +32,7 @@ export function createSignedFetch(
     const response = await sendRequest(request, parts);
     const serverTimeSec = await readClockSkewTime(response);
     if (serverTimeSec === null) return response;
-    clockOffsetMs = serverTimeSec * 1000 - Date.now();
+    clockOffsetMs = serverTimeSec * 1_000 - Date.now();
     return sendRequest(request, parts);
   };
 }

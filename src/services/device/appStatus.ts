@@ -9,7 +9,7 @@ let openPromptCount = 0;
  * iOS makes the app inactive under its own Face ID, NFC, paste and permission prompts. Inside
  * `showPrompt` that is not reported, so the screen behind the prompt stays visible.
  */
-export async function withSystemPrompt<Value>(showPrompt: () => Promise<Value>): Promise<Value> {
+export async function runSystemPrompt<Value>(showPrompt: () => Promise<Value>): Promise<Value> {
   openPromptCount += 1;
   try {
     return await showPrompt();
@@ -19,13 +19,13 @@ export async function withSystemPrompt<Value>(showPrompt: () => Promise<Value>):
 }
 
 export function observeAppStatus(): ObservableValue<AppStatus> {
-  const status = createObservableStore(toAppStatus(AppState.currentState));
+  const status = createObservableStore(convertAppState(AppState.currentState));
   AppState.addEventListener('change', (state) => {
-    if (state !== 'inactive' || openPromptCount === 0) status.setValue(toAppStatus(state));
+    if (state !== 'inactive' || openPromptCount === 0) status.setValue(convertAppState(state));
   });
   return status;
 }
 
-function toAppStatus(state: AppStateStatus): AppStatus {
+function convertAppState(state: AppStateStatus): AppStatus {
   return state === 'background' || state === 'inactive' ? state : 'active';
 }

@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
-import { withSystemPrompt } from './appStatus';
+import { runSystemPrompt } from './appStatus';
 import type { Authentication, AuthenticationResult } from './deviceServices';
 
 const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
@@ -15,5 +15,5 @@ async function showPrompt(promptMessage: string): Promise<AuthenticationResult> 
 
 export const authentication: Authentication = {
   authenticate: (promptMessage) =>
-    withSystemPrompt(() => showPrompt(promptMessage)).catch(() => 'failed'),
+    runSystemPrompt(() => showPrompt(promptMessage)).catch(() => 'failed'),
 };

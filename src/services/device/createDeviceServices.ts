@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 import { Dimensions } from 'react-native';
 
-import { observeAppStatus, withSystemPrompt } from './appStatus';
+import { observeAppStatus, runSystemPrompt } from './appStatus';
 import { authentication } from './authentication';
 import { BrowserView } from './BrowserView';
 import { observeConnectivity } from './connectivity';
@@ -30,7 +30,7 @@ export function createDeviceServices(): DeviceServices {
       getLanguageTag: () => getLocales()[0].languageTag,
     },
     clipboard: {
-      readText: () => withSystemPrompt(getStringAsync),
+      readText: () => runSystemPrompt(getStringAsync),
       writeText: async (text) => void (await setStringAsync(text)),
     },
     connectivity: observeConnectivity(),

@@ -6,7 +6,7 @@ import NfcManager, {
   type NdefRecord,
 } from 'react-native-nfc-manager';
 
-import { withSystemPrompt } from './appStatus';
+import { runSystemPrompt } from './appStatus';
 import type { NfcAvailability, NfcReader, NfcReadResult, NfcRecord } from './deviceServices';
 
 /** Android takes a second to release the reader, and that release would end a newer session. */
@@ -47,10 +47,10 @@ async function waitForTag(): Promise<NfcReadResult> {
       NfcAdapter.FLAG_READER_NFC_V,
   });
   const tag = await NfcManager.getTag();
-  return { status: 'read', records: tag?.ndefMessage?.map(toNfcRecord) ?? [] };
+  return { status: 'read', records: tag?.ndefMessage?.map(convertNdefRecord) ?? [] };
 }
 
-function toNfcRecord({ tnf, type, payload }: NdefRecord): NfcRecord {
+function convertNdefRecord({ tnf, type, payload }: NdefRecord): NfcRecord {
   return {
     tnf,
     payload,
@@ -62,7 +62,7 @@ export const nfcReader: NfcReader = {
   getAvailability,
   async readTag({ signal, timeoutMs }) {
     const releaseMutex = await readerMutex.acquire();
-    const result = await withSystemPrompt(() => runSession(signal, timeoutMs));
+    const result = await runSystemPrompt(() => runSession(signal, timeoutMs));
     void NfcManager.cancelTechnologyRequest().finally(releaseMutex);
     return result;
   },

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { withSystemPrompt } from './appStatus';
+import { runSystemPrompt } from './appStatus';
 import type {
   CameraPermission,
   PhotoScanResult,
@@ -38,19 +38,19 @@ async function scanPhoto(): Promise<PhotoScanResult> {
   }
 }
 
-function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
+function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function requestPermission(): Promise<CameraPermission> {
-  const { granted } = await withSystemPrompt(Camera.requestCameraPermissionsAsync);
+  const { granted } = await runSystemPrompt(Camera.requestCameraPermissionsAsync);
   return granted ? 'granted' : 'denied';
 }
 
 export const scanner: Scanner = {
   View: ScannerView,
-  getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
+  getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
   requestPermission,
   scanPhoto,
 };

@@ -1,7 +1,7 @@
 import { runWithTimeout } from '../timing/runWithTimeout';
 
 /** Returns a `fetch` that rejects with `TimeoutError` unless the whole body arrives in `timeoutMs`. */
-export function withTimeout(baseFetch: typeof fetch, timeoutMs: number): typeof fetch {
+export function createFetchWithTimeout(baseFetch: typeof fetch, timeoutMs: number): typeof fetch {
   return (input, init) =>
     runWithTimeout(timeoutMs, async (controller) => {
       const callerSignal = init?.signal ?? (input instanceof Request ? input.signal : undefined);

@@ -9,7 +9,7 @@ import type { AttemptSender } from './attemptSender';
 
 const RESUME_INTERVAL_MS = 10_000;
 
-/** Brings the journal in line with the network. History never waits for it, being a pure function. */
+/** Reconciles the journal with the network. `buildHistory` is correct before it has run, too. */
 export class AttemptReconciler {
   private readonly stallDetector = new StallDetector();
   private readonly resumeThrottle = new RequestThrottle(RESUME_INTERVAL_MS);

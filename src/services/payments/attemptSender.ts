@@ -17,7 +17,7 @@ interface AttemptSenderOptions {
   balanceSync: BalanceSync;
 }
 
-/** Hands journalled attempts to the network and records what it answers. Never throws. */
+/** Submits journalled attempts to the network and records their outcomes. Never throws. */
 export class AttemptSender {
   private readonly activeIds = new Set<string>();
 

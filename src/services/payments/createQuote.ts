@@ -13,7 +13,7 @@ export async function createQuote(
 ): Promise<Quote> {
   const debitUnits = getPlanTotalUnits(plan);
   let balance = (await balanceSync.getLatestBalances())[plan.balance];
-  // The user is never told of a shortfall on the strength of an old reading.
+  // A cached balance may be stale, so a shortfall is reported only from a new reading.
   if (debitUnits > balance.availableUnits)
     balance = (await balanceSync.refreshBalances())[plan.balance];
 

@@ -144,7 +144,7 @@ export class Session {
 
   private lockIfTimedOut(elapsedMs: number): void {
     const state = this.getState();
-    if (state.status === 'unlocked' && elapsedMs >= state.settings.lockTimeoutSec * 1000) {
+    if (state.status === 'unlocked' && elapsedMs >= state.settings.lockTimeoutSec * 1_000) {
       void this.lock();
     }
   }

@@ -83,7 +83,7 @@ export class BalanceReader {
     };
   }
 
-  /** Sats that stay unavailable for longer than any leaf swap were spent, on another device say. */
+  /** Sats that stay unavailable for longer than any leaf swap were spent, as by another device. */
   private resolveSpentSats(unavailableSats: bigint, knownSats: bigint): bigint {
     if (unavailableSats > knownSats) {
       this.unexplainedSinceMs ??= performance.now();

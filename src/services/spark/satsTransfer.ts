@@ -14,7 +14,7 @@ const RETURNED_STATUSES: SdkTransfer['status'][] = [
 ];
 
 /** From here on the sender cannot take the funds back, whether or not the receiver is online. */
-const HANDED_OVER_STATUSES: SdkTransfer['status'][] = [
+const IRREVERSIBLE_STATUSES: SdkTransfer['status'][] = [
   'TRANSFER_STATUS_SENDER_KEY_TWEAKED',
   'TRANSFER_STATUS_RECEIVER_KEY_TWEAKED',
   'TRANSFER_STATUS_RECEIVER_KEY_TWEAK_LOCKED',
@@ -60,7 +60,7 @@ function describeSend(transfer: SdkTransfer, known: Transfer | undefined): Descr
   const request = getSendRequest(transfer);
   const description = {
     direction: 'outgoing',
-    status: HANDED_OVER_STATUSES.includes(transfer.status) ? 'completed' : 'pending',
+    status: IRREVERSIBLE_STATUSES.includes(transfer.status) ? 'completed' : 'pending',
     totalUnits: BigInt(transfer.totalValue),
     feeUnits: 0n,
   } as const;

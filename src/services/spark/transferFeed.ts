@@ -7,7 +7,7 @@ export interface TransferPage {
   olderCursor: string | undefined;
 }
 
-/** Transfers that are stored already, which spare a feed the work of describing them again. */
+/** Transfers that are stored already, which a feed need not decode again. */
 export type KnownTransfers = ReadonlyMap<string, Transfer>;
 
 /** One balance's history on the wallet network. */

@@ -1,4 +1,4 @@
-/** Spaces out repeated requests about the same thing, by a clock that the user cannot set. */
+/** Allows one request for each key in `intervalMs`, by the monotonic clock. */
 export class RequestThrottle {
   private readonly lastRequestTimesMs = new Map<string, number>();
 

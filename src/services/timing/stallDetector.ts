@@ -13,7 +13,7 @@ export class StallDetector {
 
   /**
    * Call it for each reply that shows no progress. The app can be suspended before it handles a
-   * reply, so the reply speaks only for `requestedAt`, when its request began.
+   * reply, so the reply is dated `requestedAt`, when its request began.
    */
   hasTimedOut(id: string, createdAtMs: number, requestedAt: ClockReading): boolean {
     const firstObservedAtMs = this.firstObservedAtMsById.get(id) ?? performance.now();

@@ -1,6 +1,6 @@
 import { installFakeClock } from '../../../../test-support/fakeClock';
 import { TimeoutError } from '../../timing/runWithTimeout';
-import { withTimeout } from '../fetchWithTimeout';
+import { createFetchWithTimeout } from '../fetchWithTimeout';
 
 const REQUEST_URL = 'https://example.com/price';
 const TIMEOUT_MS = 1_000;
@@ -15,7 +15,10 @@ function fetchUntilAborted(_input, { signal }) {
 installFakeClock();
 
 test('returns the response with its body unread', async () => {
-  const fetch = withTimeout(async () => Response.json({ id: 1 }, { status: 201 }), TIMEOUT_MS);
+  const fetch = createFetchWithTimeout(
+    async () => Response.json({ id: 1 }, { status: 201 }),
+    TIMEOUT_MS,
+  );
 
   const response = await fetch(REQUEST_URL);
 
@@ -25,7 +28,7 @@ test('returns the response with its body unread', async () => {
 test('passes the request options on', async () => {
   const baseFetch = jest.fn(async () => new Response());
 
-  await withTimeout(baseFetch, TIMEOUT_MS)(REQUEST_URL, { method: 'POST', body: '{}' });
+  await createFetchWithTimeout(baseFetch, TIMEOUT_MS)(REQUEST_URL, { method: 'POST', body: '{}' });
 
   expect(baseFetch.mock.lastCall).toMatchObject([REQUEST_URL, { method: 'POST', body: '{}' }]);
 });
@@ -34,7 +37,7 @@ test.each([
   ['a reply', async () => new Response('ok')],
   ['a failure', () => Promise.reject(new TypeError('Network request failed'))],
 ])('leaves no timer pending after %s', async (_name, baseFetch) => {
-  await Promise.allSettled([withTimeout(baseFetch, TIMEOUT_MS)(REQUEST_URL)]);
+  await Promise.allSettled([createFetchWithTimeout(baseFetch, TIMEOUT_MS)(REQUEST_URL)]);
 
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -44,7 +47,10 @@ test.each([
   ['the body', async () => new Response(new ReadableStream())],
 ])('aborts a request that stalls before %s', async (_name, implementation) => {
   const baseFetch = jest.fn(implementation);
-  const outcome = withTimeout(baseFetch, TIMEOUT_MS)(REQUEST_URL).catch((error) => error);
+  const outcome = createFetchWithTimeout(
+    baseFetch,
+    TIMEOUT_MS,
+  )(REQUEST_URL).catch((error) => error);
 
   await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
 
@@ -57,7 +63,10 @@ test.each([
   ['a Request', (signal) => [new Request(REQUEST_URL, { signal })]],
 ])('follows the abort signal of %s', async (_name, buildArguments) => {
   const controller = new AbortController();
-  const response = withTimeout(fetchUntilAborted, TIMEOUT_MS)(...buildArguments(controller.signal));
+  const response = createFetchWithTimeout(
+    fetchUntilAborted,
+    TIMEOUT_MS,
+  )(...buildArguments(controller.signal));
 
   controller.abort();
 
@@ -65,7 +74,7 @@ test.each([
 });
 
 test('follows a signal that is already aborted', async () => {
-  const fetch = withTimeout(fetchUntilAborted, TIMEOUT_MS);
+  const fetch = createFetchWithTimeout(fetchUntilAborted, TIMEOUT_MS);
 
   const response = fetch(REQUEST_URL, { signal: AbortSignal.abort() });
 

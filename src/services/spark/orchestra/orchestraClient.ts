@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { AppConfig } from '../../../dependencies';
 import { WalletError, type WalletErrorCode } from '../../../domain/walletError';
-import { withTimeout } from '../../http/fetchWithTimeout';
+import { createFetchWithTimeout } from '../../http/fetchWithTimeout';
 import { errorReplySchema } from './replySchemas';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -23,7 +23,7 @@ interface OrchestraRequest {
   post?: { body: object; idempotencyKey: string };
 }
 
-/** Orchestra answered, and its answer is no. */
+/** An error `status` from Orchestra that a retry cannot overcome. */
 export class OrchestraRefusal extends WalletError {
   constructor(
     readonly status: number,
@@ -44,7 +44,7 @@ export class OrchestraClient {
     private readonly config: AppConfig['orchestra'],
     baseFetch: typeof fetch,
   ) {
-    this.fetch = withTimeout(baseFetch, REQUEST_TIMEOUT_MS);
+    this.fetch = createFetchWithTimeout(baseFetch, REQUEST_TIMEOUT_MS);
   }
 
   /** Retries once. That is safe for a POST, whose idempotency key replays the first reply. */

@@ -52,7 +52,7 @@ function convertOrder(
   };
 }
 
-function hasStatus(error: unknown, ...statuses: number[]): boolean {
+function hasHttpStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof OrchestraRefusal && statuses.includes(error.status);
 }
 
@@ -104,9 +104,9 @@ export class SwapOrders {
       );
       return order.sourceTxHash ? convertOrder(order, order.sourceTxHash, destination) : null;
     } catch (error) {
-      if (hasStatus(error, 404)) return null;
+      if (hasHttpStatus(error, 404)) return null;
       // Read tokens expire and keys are revoked, and the explorer needs neither.
-      if (hasStatus(error, 401, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
+      if (hasHttpStatus(error, 401, 403)) return (await this.searchOrders(quoteId))[0] ?? null;
       throw error;
     }
   }
@@ -122,7 +122,7 @@ export class SwapOrders {
           : [];
       });
     } catch (error) {
-      if (hasStatus(error, 400, 404)) return [];
+      if (hasHttpStatus(error, 400, 404)) return [];
       throw error;
     }
   }

@@ -89,7 +89,7 @@ test.each([
   expect(JSON.parse(encodeRecord(records[tableName].listRows())).data).toMatchObject(storedRows);
 });
 
-test('goes on following the pending swap', async () => {
+test('resumes polling the pending swap', async () => {
   const { services, requests } = await openFixture();
   await services.sync.loadStoredHistory();
 
