@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { bigintSchema } from '../money/moneySchemas';
+import { removeInvisibleCharacters } from '../text/sanitizeText';
 import type { AmountLimits } from './amountLimits';
 
 const depositSourceSchema = v.object({
@@ -60,7 +61,7 @@ export function listTokens(routes: DepositRoute[]): DepositToken[] {
 
 /** Removes whitespace, invisible characters and a URI's scheme and parameters. Blank is unset. */
 export function normalizeChainAddress(text: string): string | undefined {
-  const compactText = text.replace(/[\s\u200B-\u200F\u202A-\u202E\u2060]/g, '');
+  const compactText = removeInvisibleCharacters(text).replace(/\s/g, '');
   // An ERC-681 token request names the token's contract before its `/`, so it is left as it is.
   const uriMatch = /^[a-z]+:(\w+)(?:@\d+)?(?:\?.*)?$/i.exec(compactText);
   return uriMatch?.[1] ?? (compactText || undefined);

@@ -1,22 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import { isAwaitingDelivery, type TopUp } from '../../domain/history/topUp';
-import type { Transaction, TransactionStatus } from '../../domain/history/transaction';
-import { formatDepositSource } from '../../domain/top-up/chainDeposit';
+import type { Transaction } from '../../domain/history/transaction';
 import { listDeliveryCandidates } from '../../domain/top-up/deliveryCandidates';
 import type { ApiClient } from '../api/apiClient';
-import { unwrapTimedReply, type TimedReply } from '../api/timedReply';
+import { unwrapTimedReply } from '../api/timedReply';
 import { RequestThrottle } from '../timing/requestThrottle';
-import { decodeDollars } from '../top-ups/dollarAmounts';
-import {
-  decodeDeposit,
-  decodePurchase,
-  type DepositResponse,
-  type PurchaseResponse,
-} from '../top-ups/topUpReplies';
+import { decodeTopUp } from '../top-ups/topUpReplies';
 import type { HistoryRecords } from './historyRecords';
-
-type TopUpResponse = PurchaseResponse | DepositResponse;
 
 const PAGE_SIZE = 50;
 const PENDING_INTERVAL_MS = 5_000;
@@ -25,34 +16,6 @@ const IDLE_INTERVAL_MS = 2 * 60_000;
 const THROTTLE_KEY = 'top-ups';
 /** A provider can report a delivery some polls after the wallet network does. */
 const MAX_RECEIPT_CHECK_COUNT = 6;
-
-const TRANSACTION_STATUSES: Record<TopUpResponse['status'], TransactionStatus> = {
-  in_provider: 'pending',
-  processing: 'pending',
-  awaiting: 'pending',
-  detected: 'pending',
-  credited: 'completed',
-  failed: 'failed',
-  cancelled: 'expired',
-  expired: 'expired',
-};
-
-function decodeTopUp(reply: TimedReply<TopUpResponse>): TopUp {
-  const response = reply.data;
-  const isCard = response.kind === 'card_topup';
-  return {
-    id: response.id,
-    kind: response.kind,
-    status: TRANSACTION_STATUSES[response.status],
-    expectedCents: decodeDollars(isCard ? response.fiatAmount : response.expectedCredit),
-    feeCents: decodeDollars(isCard ? response.feeFiat : response.feeAmount),
-    createdAtMs: Date.parse(response.createdAt),
-    source: isCard ? undefined : formatDepositSource(response),
-    transferId: response.sparkTransactionId ?? undefined,
-    purchase: isCard ? decodePurchase({ ...reply, data: response }) : undefined,
-    deposit: isCard ? undefined : decodeDeposit({ ...reply, data: response }),
-  };
-}
 
 /** Copies the backend's card purchases and chain deposits into the local records. */
 export class TopUpSync {

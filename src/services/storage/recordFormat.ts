@@ -15,6 +15,10 @@ export function encodeRecord(value: unknown): string {
   );
 }
 
+export function hasSameEncoding(first: unknown, second: unknown): boolean {
+  return encodeRecord(first) === encodeRecord(second);
+}
+
 export function decodeRecord<Value>(
   text: string | null,
   parse: RecordDefinition<Value>['parse'],

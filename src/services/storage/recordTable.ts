@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 
-import { encodeRecord, type RecordDefinition } from './recordFormat';
+import { hasSameEncoding, type RecordDefinition } from './recordFormat';
 import type { RecordStore } from './recordStore';
 
 export interface TableDefinition<Row> {
@@ -112,7 +112,7 @@ export class RecordTable<Row extends { id: string }> {
 
     const distinctRows = new Map(rows.map((row) => [row.id, row])).values();
     for (const row of distinctRows) {
-      if (encodeRecord(row) === encodeRecord(this.rowsById.get(row.id))) continue;
+      if (hasSameEncoding(row, this.rowsById.get(row.id))) continue;
       if (getPage(this.lastPageIndex).length >= this.definition.pageSize) this.lastPageIndex += 1;
       const pageIndex = this.pageIndexesById.get(row.id) ?? this.lastPageIndex;
       changedPages.set(pageIndex, [...getPage(pageIndex).filter(({ id }) => id !== row.id), row]);

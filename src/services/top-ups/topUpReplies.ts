@@ -1,11 +1,25 @@
+import type { TopUp } from '../../domain/history/topUp';
+import type { TransactionStatus } from '../../domain/history/transaction';
 import type { CardPurchase } from '../../domain/top-up/cardPurchase';
-import type { ChainDeposit } from '../../domain/top-up/chainDeposit';
+import { type ChainDeposit, formatDepositSource } from '../../domain/top-up/chainDeposit';
 import type { components } from '../api/schema';
 import type { TimedReply } from '../api/timedReply';
 import { decodeDollars } from './dollarAmounts';
 
 export type PurchaseResponse = components['schemas']['CardPurchaseResponse'];
 export type DepositResponse = components['schemas']['DepositResponse'];
+type TopUpResponse = PurchaseResponse | DepositResponse;
+
+const TRANSACTION_STATUS_BY_TOP_UP_STATUS: Record<TopUpResponse['status'], TransactionStatus> = {
+  in_provider: 'pending',
+  processing: 'pending',
+  awaiting: 'pending',
+  detected: 'pending',
+  credited: 'completed',
+  failed: 'failed',
+  cancelled: 'expired',
+  expired: 'expired',
+};
 
 export function decodePurchase({
   data,
@@ -37,5 +51,22 @@ export function decodeDeposit({
     creditCents: decodeDollars(data.creditedAmount ?? data.expectedCredit),
     feeCents: decodeDollars(data.feeAmount),
     expiresAtMs: convertToDeviceTimeMs(data.expiresAt),
+  };
+}
+
+export function decodeTopUp(reply: TimedReply<TopUpResponse>): TopUp {
+  const response = reply.data;
+  const isCard = response.kind === 'card_topup';
+  return {
+    id: response.id,
+    kind: response.kind,
+    status: TRANSACTION_STATUS_BY_TOP_UP_STATUS[response.status],
+    expectedCents: decodeDollars(isCard ? response.fiatAmount : response.expectedCredit),
+    feeCents: decodeDollars(isCard ? response.feeFiat : response.feeAmount),
+    createdAtMs: Date.parse(response.createdAt),
+    source: isCard ? undefined : formatDepositSource(response),
+    transferId: response.sparkTransactionId ?? undefined,
+    purchase: isCard ? decodePurchase({ ...reply, data: response }) : undefined,
+    deposit: isCard ? undefined : decodeDeposit({ ...reply, data: response }),
   };
 }

@@ -2,7 +2,7 @@ import type { Transaction } from '../../domain/history/transaction';
 import { BALANCE_KINDS, type Balances } from '../../domain/money/money';
 import type { HistoryRecords } from '../history/historyRecords';
 import { createObservableStore, type ObservableStore } from '../observableStore';
-import { encodeRecord } from '../storage/recordFormat';
+import { hasSameEncoding } from '../storage/recordFormat';
 import type { RecordStore } from '../storage/recordStore';
 import { SUMMARY_RECORD, type WalletSummary } from './walletSummary';
 
@@ -22,7 +22,7 @@ export interface WalletSnapshot extends WalletSummary {
 }
 
 function keepIfEqual<Value>(previous: Value | undefined, next: Value): Value {
-  return previous !== undefined && encodeRecord(previous) === encodeRecord(next) ? previous : next;
+  return previous !== undefined && hasSameEncoding(previous, next) ? previous : next;
 }
 
 /** What the screens observe of the open wallet. */
