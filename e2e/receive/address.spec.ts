@@ -105,7 +105,7 @@ test('Claim is disabled while the server is unreachable, until Retry succeeds', 
   await page.route('**/address/check*', (route) => route.abort());
 
   await page.getByLabel('Choose a name').fill(generateUsername());
-  await expect(page.getByText("Can't reach the address service")).toBeVisible();
+  await expect(page.getByText("Can't reach Twofold's server")).toBeVisible();
   await expect(claimButton).toBeDisabled();
 
   await page.unrouteAll();

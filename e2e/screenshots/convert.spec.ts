@@ -19,16 +19,16 @@ test('convert', async ({ page, device, simulator }) => {
 
   await simulator.injectFault({ wallet, kind: 'unreachable', operation: 'orchestra.quote' });
   await typeAmount(page, '0');
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'convert/error');
 
   await simulator.clearFaults({ wallet });
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByText('You need').waitFor();
   await captureScreen(page, 'convert/shortfall');
 
   await device.updateState({ isAirplaneModeOn: true });
-  await page.getByText('Connect to convert').waitFor();
+  await page.getByText('Converting is paused').waitFor();
   await captureScreen(page, 'convert/offline');
 });
 

@@ -109,3 +109,20 @@ test('history: loading and empty', async ({ page, device, simulator }) => {
   await expect(page.getByTestId('history').getByText('No payments yet')).toBeVisible();
   await captureScreen(page, 'history/empty');
 });
+
+test('history: unreadable storage', async ({ page, device, simulator }) => {
+  const { storage } = await createTestWallet(simulator, { sats: 1_000n });
+  await page.addInitScript(() => {
+    const getItem = localStorage.getItem.bind(localStorage);
+    Storage.prototype.getItem = (key) => {
+      if (key.includes('/feeds/')) throw new Error(`getItem failed for key=${key}`);
+      return getItem(key);
+    };
+  });
+  await device.launchApp({ storage });
+  await expect(page.getByText('See all')).toBeVisible();
+  await device.restartApp();
+  await openTab(page, 'History');
+  await expect(page.getByTestId('history').getByText("Couldn't load your payments")).toBeVisible();
+  await captureScreen(page, 'history/error');
+});

@@ -23,7 +23,7 @@ test('claiming an address', async ({ page, device, simulator }) => {
 
   await page.route('**/address/check*', (route) => route.abort(), { times: 1 });
   await nameField.fill('robin.hale');
-  await expect(page.getByText("Can't reach the address service")).toBeVisible();
+  await expect(page.getByText("Can't reach Twofold's server")).toBeVisible();
   await captureScreen(page, 'receive/claim-unreachable');
 
   await page.getByRole('button', { name: 'Retry' }).click();
@@ -37,6 +37,14 @@ test('claiming an address', async ({ page, device, simulator }) => {
 
   await page.getByRole('radio', { name: 'Spark address' }).check();
   await captureScreen(page, 'receive/address-spark');
+});
+
+test('a slow look-up', async ({ page, device }) => {
+  await page.route('**/address', () => undefined);
+  await device.launchUnlockedApp();
+  await openReceive(page);
+  await expect(page.getByLabel('Looking up your address')).toBeVisible();
+  await captureScreen(page, 'receive/address-loading');
 });
 
 test('a failed look-up and the longest address', async ({ page, device, simulator }) => {
@@ -87,7 +95,7 @@ test('a large request that fails, goes offline and expires', async ({
   await typeAmount(page, '2100000000');
   await page.getByRole('textbox', { name: 'Note' }).fill('Deposit for the house. '.repeat(6));
   await device.updateState({ isAirplaneModeOn: true });
-  await expect(page.getByText('Connect to create an invoice')).toBeVisible();
+  await expect(page.getByText('Requesting is paused')).toBeVisible();
   await captureScreen(page, 'receive/request-offline');
 
   await device.updateState({ isAirplaneModeOn: false });

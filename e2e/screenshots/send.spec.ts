@@ -31,6 +31,14 @@ test('Quick Pay', async ({ page, device }) => {
   await captureScreen(page, 'send/invalid-link');
 });
 
+test('a link whose payee is slow to reply', async ({ page, device }) => {
+  await device.launchUnlockedApp();
+  await page.route('**/lnurlp/*', () => undefined);
+  await device.updateState({ incomingUrl: 'lightning:cafe@example.com' });
+  await expect(page.getByLabel('Loading payment', { exact: true })).toBeVisible();
+  await captureScreen(page, 'send/payee-loading');
+});
+
 test('Tap to pay', async ({ page, device }) => {
   await device.launchUnlockedApp({ deviceState: { nfcAvailability: 'off' } });
   await getButton(page, 'Tap to pay').click();
@@ -41,7 +49,7 @@ test('Tap to pay', async ({ page, device }) => {
   await expectHeading(page, 'Nothing was paid');
   await captureScreen(page, 'send/nfc-empty');
 
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Retry').click();
   await expectHeading(page, 'Hold near reader');
   await captureScreen(page, 'send/nfc');
 });
@@ -96,7 +104,7 @@ test('paying an invoice', async ({ page, device, simulator }) => {
   await captureScreen(page, 'send/result-pending');
 
   await simulator.releaseInvoice({ invoice, outcome: 'fail' });
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'send/result-failed');
 });
 

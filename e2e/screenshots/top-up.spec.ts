@@ -41,7 +41,7 @@ test('card amount and checkout', async ({ page, device }) => {
   await page.getByText('No money has moved').waitFor();
   await captureScreen(page, 'top-up-card/amount-error');
 
-  await page.getByRole('button', { name: /Continue|Try again/ }).click();
+  await page.getByRole('button', { name: /Continue|Retry/ }).click();
   await page.frameLocator('iframe').getByRole('heading').waitFor();
   await captureScreen(page, 'top-up-card/checkout');
 

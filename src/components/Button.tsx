@@ -36,7 +36,6 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. The label keeps its space and stays the accessible name. */
   busy?: boolean;
-  testID?: string;
 }
 
 export function Button({
@@ -46,7 +45,6 @@ export function Button({
   icon,
   disabled = false,
   busy = false,
-  testID,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, border } = (disabled && !busy ? DISABLED_COLORS : ENABLED_COLORS)[variant];
@@ -58,7 +56,6 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      testID={testID}
       style={[
         styles.button,
         !isQuiet && styles.fullHeight,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme';
 import { Icon } from './Icon';
 import { joinLabels } from './joinLabels';
-import { RowLabel } from './RowLabel';
 import { rowStyles } from './rowStyles';
+import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
@@ -42,12 +42,16 @@ export function ChoiceRow({
       style={rowStyles.row}
     >
       {badge}
-      <RowLabel
-        label={label}
-        description={description}
-        weight={selected ? 'bold' : 'regular'}
-        color={disabled ? 'textMuted' : 'text'}
-      />
+      <View style={rowStyles.content}>
+        <Text weight={selected ? 'bold' : 'regular'} color={disabled ? 'textMuted' : 'text'}>
+          {label}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
       <View style={[styles.indicator, indicatorColors]}>
         {selected && <Icon name="check" size="small" color="background" />}
       </View>

@@ -24,7 +24,6 @@ interface DetailRowProps {
   onPress?: () => void;
   /** Indicates what `onPress` does. */
   actionIcon?: IconName;
-  testID?: string;
 }
 
 export function DetailRow({
@@ -36,12 +35,10 @@ export function DetailRow({
   size = 'medium',
   onPress,
   actionIcon = 'chevron-down',
-  testID,
 }: DetailRowProps): ReactElement {
   const isSmall = size === 'small';
   const containerProps = {
     'aria-label': joinLabels(label, value),
-    testID,
     style: [rowStyles.row, isSmall && styles.small],
   };
   const content = (
@@ -58,7 +55,6 @@ export function DetailRow({
             variant={isSmall ? 'caption' : 'body'}
             weight={bold ? 'bold' : 'regular'}
             color={valueColor}
-            align="right"
             style={styles.valueText}
           >
             {value}
@@ -83,11 +79,9 @@ export function DetailRow({
 const styles = StyleSheet.create({
   small: { minHeight: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   value: {
-    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
   valueText: { flexShrink: 1, minWidth: 0 },

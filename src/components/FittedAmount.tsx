@@ -20,7 +20,7 @@ interface FittedAmountProps {
   align?: 'left' | 'center';
   color?: ColorName;
   masked?: boolean;
-  /** For balances and quotes. A typed amount must update without a fade. */
+  /** For balances. A typed amount must update without a fade. */
   fadesOnChange?: boolean;
   testID?: string;
 }

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { spacing } from '../constants/theme';
 import { Text } from './Text';
 import { calculateTextWidth } from './textMetrics';
 import { TextSpan } from './TextSpan';
 import { useTheme } from './ThemeProvider';
 
 const GROUP_LENGTH = 4;
-const GROUPS_PER_LINE = 5;
+const MAX_GROUPS_PER_LINE = 6;
 
 interface GroupedAddressProps {
   address: string;
-  testID?: string;
 }
 
 /** Returns `address.slice(startIndex, endIndex)` with a space at each group boundary. */
@@ -21,15 +21,23 @@ function formatSlice(address: string, startIndex: number, endIndex: number): str
   ).join('');
 }
 
+/** Spreads the groups evenly over the fewest lines, so that the last line has no lone group. */
+function calculateGroupsPerLine(address: string, fittingGroupCount: number): number {
+  const groupCount = Math.ceil(address.length / GROUP_LENGTH);
+  const lineCount = Math.ceil(groupCount / Math.min(fittingGroupCount, MAX_GROUPS_PER_LINE));
+  return Math.ceil(groupCount / lineCount);
+}
+
 /** Groups of four characters. Highlights the two ends, which people compare after pasting. */
-export function GroupedAddress({ address, testID }: GroupedAddressProps): ReactElement {
+export function GroupedAddress({ address }: GroupedAddressProps): ReactElement {
   const { fontScale } = useTheme();
+  const availableWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const suffixIndex = Math.max(GROUP_LENGTH, address.length - GROUP_LENGTH);
-  const maxWidth =
-    GROUPS_PER_LINE * (GROUP_LENGTH + 1) * calculateTextWidth(' ', 'body') * fontScale;
+  const groupWidth = (GROUP_LENGTH + 1) * calculateTextWidth(' ', 'body') * fontScale;
+  const groupsPerLine = calculateGroupsPerLine(address, Math.floor(availableWidth / groupWidth));
 
   return (
-    <Text align="center" testID={testID} style={[styles.address, { maxWidth }]}>
+    <Text align="center" style={[styles.address, { maxWidth: groupsPerLine * groupWidth }]}>
       <TextSpan weight="bold" color="bitcoin">
         {address.slice(0, GROUP_LENGTH)}
       </TextSpan>

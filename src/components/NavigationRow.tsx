@@ -12,30 +12,24 @@ interface NavigationRowProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  description?: string;
   value?: string;
   valueColor?: ColorName;
   variant?: 'default' | 'danger';
-  disabled?: boolean;
 }
 
 export function NavigationRow({
   label,
   onPress,
   icon,
-  description,
   value,
   valueColor = 'textMuted',
   variant = 'default',
-  disabled = false,
 }: NavigationRowProps): ReactElement {
-  const enabledColor = variant === 'danger' ? 'danger' : 'text';
-  const color = disabled ? 'textMuted' : enabledColor;
+  const color = variant === 'danger' ? 'danger' : 'text';
 
   return (
     <Touchable
-      aria-label={joinLabels(label, value, description)}
-      disabled={disabled}
+      aria-label={joinLabels(label, value)}
       onPress={() => onPress()}
       style={rowStyles.row}
     >
@@ -45,22 +39,16 @@ export function NavigationRow({
           {label}
         </Text>
         {value !== undefined && (
-          <Text variant="caption" color={valueColor} style={styles.text}>
+          <Text variant="caption" color={valueColor} numberOfLines={1} style={styles.text}>
             {value}
           </Text>
         )}
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted" style={styles.description}>
-            {description}
-          </Text>
-        )}
       </View>
-      {!disabled && <Icon name="chevron-right" color="textMuted" />}
+      <Icon name="chevron-right" color="textMuted" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
-  description: { width: '100%' },
 });

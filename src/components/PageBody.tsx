@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 import { spacing } from '../constants/theme';
 import { FormScrollView } from './FormScrollView';
 import { useBottomInset, useTabCapsuleInset } from './insets';
-import { PageFooter } from './PageFooter';
+import { FOOTER_FADE_HEIGHT, PageFooter } from './PageFooter';
 
 export interface PageBodyProps {
   /**
@@ -43,7 +43,7 @@ export function PageBody({
     style: styles.fill,
     contentContainerStyle: [
       styles.content,
-      { gap: spacing[gap], paddingBottom: footer ? spacing.sm : contentInset },
+      { gap: spacing[gap], paddingBottom: footer ? FOOTER_FADE_HEIGHT : contentInset },
     ],
   };
 
@@ -54,7 +54,7 @@ export function PageBody({
       {layout === 'scroll' ? (
         <ScrollView {...scrollProps} />
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, pinnedFooter && styles.aboveFooter]}>{children}</View>
       )}
       {pinnedFooter}
     </>
@@ -63,5 +63,6 @@ export function PageBody({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  aboveFooter: { marginBottom: spacing.sm },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -1,37 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import QrCodeSvg from 'react-native-qrcode-svg';
 
 import { fixedColors, radii, spacing } from '../constants/theme';
-import { Skeleton } from './Skeleton';
 import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
 const MAX_SIDE_LENGTHS = { large: 286, medium: 216 };
 const QUIET_ZONE = spacing.gutter;
 
+type QrCodeSize = keyof typeof MAX_SIDE_LENGTHS;
+
 interface QrCodeProps {
-  /** `undefined` renders a placeholder of the same size. */
-  value: string | undefined;
+  value: string;
   label: string;
   /** Copies the encoded value. */
   onPress: () => void;
-  size?: keyof typeof MAX_SIDE_LENGTHS;
+  size?: QrCodeSize;
+}
+
+export function useQrCodeSideLength(size: QrCodeSize): number {
+  return Math.min(MAX_SIDE_LENGTHS[size], useWindowDimensions().width - 2 * spacing.gutter);
 }
 
 /** Dark on white in both colour schemes, because many scanners reject inverted codes. */
 export function QrCode({ value, label, onPress, size = 'large' }: QrCodeProps): ReactElement {
   const { colors } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
-  const sideLength = Math.min(MAX_SIDE_LENGTHS[size], windowWidth - 2 * spacing.gutter);
-
-  if (value === undefined) {
-    return (
-      <View style={styles.placeholder}>
-        <Skeleton width={sideLength} height={sideLength} radius="lg" label="Loading QR code" />
-      </View>
-    );
-  }
+  const sideLength = useQrCodeSideLength(size);
 
   return (
     <Touchable
@@ -54,7 +49,6 @@ export function QrCode({ value, label, onPress, size = 'large' }: QrCodeProps): 
 }
 
 const styles = StyleSheet.create({
-  placeholder: { alignSelf: 'center' },
   frame: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -50,7 +50,7 @@ export function StepProgress({ label, steps, currentIndex }: StepProgressProps):
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.xs },
+  row: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.xs },
   step: { flex: 1, gap: spacing.sm },
   bar: { height: spacing.xs, borderRadius: radii.full },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import {
@@ -17,9 +17,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const BORDER_WIDTH = 1;
 const INPUT_HEIGHTS = { medium: sizes.control - 2 * BORDER_WIDTH, small: sizes.touchTarget };
-const MULTILINE_HEIGHT = 132;
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'allowFontScaling'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'allowFontScaling' | 'multiline'> {
   label: string;
   /** Keeps `label` as the accessible name only. */
   labelHidden?: boolean;
@@ -31,19 +30,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'allowFontScalin
   hintColor?: ColorName;
   icon?: IconName;
   prefix?: string;
-  suffix?: string;
   action?: LabelledAction;
   size?: keyof typeof INPUT_HEIGHTS;
   ref?: Ref<TextInput>;
-}
-
-function renderAffix(affix: string | undefined): ReactNode {
-  if (affix === undefined) return null;
-  return (
-    <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.affix}>
-      {affix}
-    </Text>
-  );
 }
 
 export function TextField({
@@ -55,7 +44,6 @@ export function TextField({
   hintColor = 'textMuted',
   icon,
   prefix,
-  suffix,
   action,
   size = 'medium',
   onFocus,
@@ -78,7 +66,11 @@ export function TextField({
       )}
       <View style={[styles.field, styles[size], { borderColor, backgroundColor: colors.surface }]}>
         {icon && <Icon name={icon} color="textMuted" />}
-        {renderAffix(prefix)}
+        {prefix !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {prefix}
+          </Text>
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={invalid}
@@ -103,10 +95,8 @@ export function TextField({
               fontSize: typography.body.fontSize * fontScale,
               minHeight: INPUT_HEIGHTS[size],
             },
-            inputProps.multiline && styles.multiline,
           ]}
         />
-        {renderAffix(suffix)}
         {action && <InlineButton {...action} />}
       </View>
       {message ? (
@@ -141,11 +131,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {
-    minHeight: MULTILINE_HEIGHT,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.lg,
-    textAlignVertical: 'top',
-  },
-  affix: { maxWidth: '55%' },
 });

@@ -6,6 +6,7 @@ import { useEasedValue } from './animations';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { useBreakpoints } from './useBreakpoints';
 
 const TOAST_ICONS = { success: 'check', neutral: 'info', danger: 'alert-circle' } as const;
 
@@ -23,6 +24,7 @@ interface ToastProps extends ToastState {
 /** Sits at the top, where neither the keyboard nor the primary action can be in its way. */
 export function Toast({ message, variant, visible, topInset }: ToastProps): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow } = useBreakpoints();
   const opacity = useEasedValue(visible ? 1 : 0, 0);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [-spacing.xl, 0] });
 
@@ -30,7 +32,10 @@ export function Toast({ message, variant, visible, topInset }: ToastProps): Reac
     <Animated.View
       style={[styles.overlay, { top: topInset, opacity, transform: [{ translateY }] }]}
     >
-      <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
+      <View
+        role="status"
+        style={[styles.toast, isNarrow && styles.fullWidth, { backgroundColor: colors.text }]}
+      >
         <Icon name={TOAST_ICONS[variant]} color="background" />
         <Text variant="caption" weight="bold" color="background" style={styles.message}>
           {message}
@@ -61,5 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
   },
+  // On a narrow screen, a shorter toast would cover half of a navigation button.
+  fullWidth: { minWidth: '100%' },
   message: { flexShrink: 1 },
 });

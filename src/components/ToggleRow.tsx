@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
-import { joinLabels } from './joinLabels';
-import { RowLabel } from './RowLabel';
 import { rowStyles } from './rowStyles';
+import { Text } from './Text';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
@@ -12,7 +11,6 @@ interface ToggleRowProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  description?: string;
   icon?: IconName;
   disabled?: boolean;
 }
@@ -21,7 +19,6 @@ export function ToggleRow({
   label,
   value,
   onValueChange,
-  description,
   icon,
   disabled = false,
 }: ToggleRowProps): ReactElement {
@@ -36,13 +33,15 @@ export function ToggleRow({
     <Touchable
       role="switch"
       aria-checked={value}
-      aria-label={joinLabels(label, description)}
+      aria-label={label}
       disabled={disabled}
       onPress={handlePress}
       style={rowStyles.row}
     >
       {icon && <Icon name={icon} color={color} />}
-      <RowLabel label={label} description={description} color={color} />
+      <Text color={color} style={rowStyles.content}>
+        {label}
+      </Text>
       <Toggle value={value} />
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { usePreferences } from '../../contexts/PreferencesContext';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { getOtherBalanceKind, type BalanceKind } from '../../domain/money/money';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { KeypadError } from '../shared/KeypadError';
 import { SheetPage } from '../shared/SheetPage';
 import { ConversionCards } from './ConversionCards';
@@ -18,7 +19,7 @@ import { useIsCompactLayout } from './useIsCompactLayout';
 
 function ConfirmButton({ conversion }: { conversion: Conversion }): ReactNode {
   const { quote, problem, isExecuting, confirmQuote, retryQuote } = conversion;
-  if (problem?.isRetryable) return <Button label="Try again" onPress={retryQuote} />;
+  if (problem?.kind === 'transient') return <Button label="Retry" onPress={retryQuote} />;
   return (
     <Button
       label={quote?.replacesExpiredQuote ? 'Confirm new quote' : 'Confirm'}
@@ -41,6 +42,7 @@ export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): 
     sourceBalance && !isBalanceHidden ? formatMoney(sourceBalance, format) : undefined;
 
   function renderDetails(): ReactNode {
+    if (problem?.kind === 'offline') return <ConnectionBanner pausedActivity="Converting" />;
     if (problem) return <KeypadError message={problem.message} />;
     if (request.amountMinor !== 0n) {
       return <QuoteDetails quote={quote} sourceBalance={sourceBalance} />;
@@ -55,7 +57,7 @@ export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): 
         isCompact ? `Convert to ${BALANCE_NAMES[getOtherBalanceKind(request.from)]}` : 'Convert'
       }
       gap={isCompact ? 'sm' : 'md'}
-      {...(isExecuting && { onBack: undefined, onClose: undefined })}
+      isBusy={isExecuting}
       footer={
         <>
           <Keypad {...form.keypadProps} disabled={isExecuting} />

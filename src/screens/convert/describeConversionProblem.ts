@@ -4,10 +4,9 @@ import type { ConversionQuote } from '../../domain/payments/quote';
 import { hasErrorCode } from '../../domain/walletError';
 import { describeWalletError } from '../shared/describeWalletError';
 
-export interface ConversionProblem {
-  message: string;
-  isRetryable: boolean;
-}
+/** A `transient` problem can pass on a retry. An `amount` problem needs another amount. */
+export type ConversionProblem =
+  { kind: 'offline' } | { kind: 'transient' | 'amount'; message: string };
 
 interface ConversionState {
   isOffline: boolean;
@@ -23,13 +22,13 @@ export function describeConversionProblem(
   if (error) {
     const isLimitError =
       hasErrorCode(error, 'swap_below_minimum') || hasErrorCode(error, 'swap_above_maximum');
-    return { message: describeWalletError(error, format), isRetryable: !isLimitError };
+    return {
+      kind: isLimitError ? 'amount' : 'transient',
+      message: describeWalletError(error, format),
+    };
   }
-  if (isOffline) return { message: "You're offline. Connect to convert.", isRetryable: false };
+  if (isOffline) return { kind: 'offline' };
   if (!quote || quote.shortfallMinor === 0n) return undefined;
   const shortfall = formatMoney({ kind: quote.from, amountMinor: quote.shortfallMinor }, format);
-  return {
-    message: `You need ${shortfall} more in ${BALANCE_NAMES[quote.from]}.`,
-    isRetryable: false,
-  };
+  return { kind: 'amount', message: `You need ${shortfall} more in ${BALANCE_NAMES[quote.from]}.` };
 }

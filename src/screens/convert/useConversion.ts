@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { playHaptic } from '../../components/haptics';
 import type { ConversionRequest } from '../../domain/payments/quote';
 import { hasErrorCode } from '../../domain/walletError';
 import { useConversionQuote, type DisplayedQuote } from '../../hooks/useConversionQuote';
@@ -62,7 +63,10 @@ export function useConversion(request: ConversionRequest): Conversion {
         closeSheet();
         showConversionToasts(transactionId, quote);
       },
-      onError: (failure) => hasErrorCode(failure, 'quote_expired') && retryQuote(),
+      onError: (failure) => {
+        playHaptic('failure');
+        if (hasErrorCode(failure, 'quote_expired')) retryQuote();
+      },
     });
   }
 

@@ -6,6 +6,8 @@ import { formatMoney } from '../../domain/money/formatMoney';
 import type { ConversionQuote } from '../../domain/payments/quote';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 
+const EXPIRED_MESSAGE = 'The conversion expired. Probably no money moved. Check History.';
+
 /** Returns a function that reports a conversion's start and, after the sheet has closed, its result. */
 export function useConversionToasts(): (transactionId: string, quote: ConversionQuote) => void {
   const { snapshot } = useWalletServices();
@@ -23,7 +25,7 @@ export function useConversionToasts(): (transactionId: string, quote: Conversion
       unsubscribe();
       playHaptic(status === 'completed' ? 'success' : 'failure');
       if (status === 'completed') showToast(`Converted ${amount} to ${BALANCE_NAMES[to]}`);
-      else if (status === 'expired') showToast('The conversion expired. Check History.', 'danger');
+      else if (status === 'expired') showToast(EXPIRED_MESSAGE, 'danger');
       else showToast(`Couldn't convert ${amount}. Check History for the refund.`, 'danger');
     }
 

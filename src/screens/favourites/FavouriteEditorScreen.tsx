@@ -96,7 +96,7 @@ export function FavouriteEditorScreen({
             ref={field.ref}
             label="Lightning address"
             placeholder="name@example.com"
-            hint="An LNURL code or a Spark address works too."
+            hint="A Spark address or a reusable payment code works too."
             value={field.value}
             error={fieldState.error?.message}
             returnKeyType="done"

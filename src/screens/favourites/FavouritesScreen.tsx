@@ -27,7 +27,7 @@ function ListPlaceholder(): ReactNode {
           icon="alert-circle"
           title="Couldn't load your Favourites"
           message="They are still saved on this phone."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
+          action={{ label: 'Retry', onPress: () => void refetch() }}
         />
       ) : (
         <EmptyState

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BalanceBadge } from '../../components/BalanceBadge';
 import { DetailRow } from '../../components/DetailRow';
 import { Group } from '../../components/Group';
 import type { Transaction } from '../../domain/history/transaction';
@@ -15,11 +16,18 @@ export function DetailGroups({ transaction }: { transaction: Transaction }): Rea
   const copyText = useCopyText();
   const status = getStatusLabel(transaction);
 
-  function renderDetail({ label, value, copy }: Detail): ReactNode {
+  function renderDetail({ label, value, balance, copy }: Detail): ReactNode {
     if (!value) return null;
     const onPress = copy && (() => copyText(copy.text ?? value, copy.name));
     return (
-      <DetailRow key={label} label={label} value={value} onPress={onPress} actionIcon="copy" />
+      <DetailRow
+        key={label}
+        label={label}
+        value={value}
+        badge={balance && <BalanceBadge kind={balance} />}
+        onPress={onPress}
+        actionIcon="copy"
+      />
     );
   }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { CenteredContent } from '../../components/CenteredContent';
 import { EmptyState } from '../../components/EmptyState';
-import { ListSkeleton } from '../../components/ListSkeleton';
 import { useIsOffline, useWalletSnapshot } from '../../hooks/useWalletSnapshot';
+import { StoredHistoryLoader } from './StoredHistoryLoader';
 
 /** The states of a list without rows: empty, offline before the first sync, or loading. */
 export function HistoryPlaceholder({ skeletonRowCount }: { skeletonRowCount: number }): ReactNode {
@@ -11,21 +12,25 @@ export function HistoryPlaceholder({ skeletonRowCount }: { skeletonRowCount: num
 
   if (recentTransactions?.length === 0) {
     return (
-      <EmptyState
-        icon="inbox"
-        title="No payments yet"
-        message="Top up, or share your address to get paid."
-      />
+      <CenteredContent>
+        <EmptyState
+          icon="inbox"
+          title="No payments yet"
+          message="Top up, or share your address to get paid."
+        />
+      </CenteredContent>
     );
   }
   if (!recentTransactions && isOffline) {
     return (
-      <EmptyState
-        icon="cloud-off"
-        title="Payments not loaded yet"
-        message="They will appear when the connection is back."
-      />
+      <CenteredContent>
+        <EmptyState
+          icon="cloud-off"
+          title="Payments not loaded yet"
+          message="They will appear when the connection is back."
+        />
+      </CenteredContent>
     );
   }
-  return <ListSkeleton label="Loading payments" rowCount={skeletonRowCount} />;
+  return <StoredHistoryLoader skeletonRowCount={skeletonRowCount} />;
 }

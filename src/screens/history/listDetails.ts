@@ -8,7 +8,7 @@ import {
 } from '../../domain/history/transactionAmounts';
 import { shortenCounterparty } from '../../domain/history/transactionTitle';
 import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
-import { getOtherBalanceKind } from '../../domain/money/money';
+import { getOtherBalanceKind, type BalanceKind } from '../../domain/money/money';
 
 const IDENTIFIER_END_LENGTH = 6;
 
@@ -16,6 +16,8 @@ const IDENTIFIER_END_LENGTH = 6;
 export interface Detail {
   label: string;
   value: string | undefined;
+  /** The balance that `value` names. */
+  balance?: BalanceKind;
   /** What a press copies, and its name in the toast. */
   copy?: { text: string | undefined; name: string };
 }
@@ -27,25 +29,25 @@ function buildIdentifierDetail(label: string, identifier: string | undefined): D
   return { label, value, copy: { text: identifier, name: label } };
 }
 
+function buildBalanceDetail(label: string, balance: BalanceKind): Detail {
+  return { label, value: BALANCE_NAMES[balance], balance };
+}
+
 export function listPartyDetails({ kind, balance, counterparty }: Transaction): Detail[] {
-  const balanceName = BALANCE_NAMES[balance];
   if (kind === 'send') {
     const payee = counterparty && shortenCounterparty(counterparty);
     return [
-      { label: 'From', value: balanceName },
+      buildBalanceDetail('From', balance),
       { label: 'To', value: payee, copy: { text: counterparty, name: 'Address' } },
     ];
   }
   if (kind === 'convert') {
     return [
-      { label: 'From', value: balanceName },
-      { label: 'To', value: BALANCE_NAMES[getOtherBalanceKind(balance)] },
+      buildBalanceDetail('From', balance),
+      buildBalanceDetail('To', getOtherBalanceKind(balance)),
     ];
   }
-  return [
-    { label: 'From', value: counterparty },
-    { label: 'To', value: balanceName },
-  ];
+  return [{ label: 'From', value: counterparty }, buildBalanceDetail('To', balance)];
 }
 
 function getOutputLabel({ kind, status }: Transaction): string {
@@ -55,11 +57,10 @@ function getOutputLabel({ kind, status }: Transaction): string {
 
 export function listAmountDetails(transaction: Transaction, format: MoneyFormat): Detail[] {
   const { balance: kind, amountMinor, output } = transaction;
-  const fee = getChargedFee(transaction);
   const refund = getCrossBalanceRefund(transaction);
   return [
     { label: 'Amount', value: formatMoney({ kind, amountMinor }, format) },
-    { label: 'Fee', value: fee.amountMinor > 0n ? formatMoney(fee, format) : 'None' },
+    { label: 'Fee', value: formatMoney(getChargedFee(transaction), format) },
     {
       label: getOutputLabel(transaction),
       value: output && !isVoid(transaction) ? formatMoney(output, format) : undefined,

@@ -12,7 +12,7 @@ export function DamagedRecordsNotice(): ReactNode {
       variant="warning"
       lead="Some saved details can't be read."
       message="Your balances are right, but a note, a name or a pending payment may be missing. Check with the payee before you pay again."
-      action={{ label: 'OK', onPress: dismissNotice }}
+      onDismiss={dismissNotice}
     />
   );
 }

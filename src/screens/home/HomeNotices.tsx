@@ -5,7 +5,7 @@ import { useWalletSettings } from '../../contexts/SessionContext';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import { useOpenSheet } from '../../navigation/useSheetNavigation';
 import { RestoreProgress } from '../history/RestoreProgress';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 
 export function HomeNotices(): ReactNode {
   const { backedUp } = useWalletSettings();
@@ -14,7 +14,7 @@ export function HomeNotices(): ReactNode {
 
   return (
     <>
-      {isOffline && <ConnectionBanner />}
+      {isOffline && <ConnectionBanner pausedActivity="Sending" />}
       {!backedUp && (
         <Banner
           variant="warning"

@@ -31,7 +31,7 @@ function describeError(error: RecoveryPhraseError): { lead: string; message: str
     case 'checksum':
       return {
         lead: "This phrase isn't valid.",
-        message: 'Its checksum fails, so a word is wrong or out of order.',
+        message: 'A word is wrong or out of order (the checksum fails).',
       };
     case 'word_count':
       return {

@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { playHaptic } from '../../components/haptics';
@@ -11,12 +10,13 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from '../../domain/address/username';
 import { useLightningAddress } from '../../hooks/useLightningAddress';
 import type { SheetScreenProps } from '../../navigation/routes';
+import { RetryBanner } from '../shared/RetryBanner';
 import { SheetPage } from '../shared/SheetPage';
 import { useClaimForm, type ClaimStatus } from './useClaimForm';
 import { UsernameSuggestions } from './UsernameSuggestions';
 
 const FAILURE_MESSAGES: Partial<Record<ClaimStatus, string>> = {
-  unreachable: "Can't reach the address service. Check your connection.",
+  unreachable: "Can't reach Twofold's server. Check your connection.",
   rate_limited: 'Too many attempts. Wait a minute.',
 };
 
@@ -57,6 +57,7 @@ export function ClaimAddressScreen({ navigation }: SheetScreenProps<'ClaimAddres
     >
       <TextField
         label="Choose a name"
+        placeholder="your.name"
         value={form.text}
         onChangeText={form.changeText}
         error={status === 'taken' ? 'Taken. Try adding digits.' : form.validationError}
@@ -74,11 +75,7 @@ export function ClaimAddressScreen({ navigation }: SheetScreenProps<'ClaimAddres
         <UsernameSuggestions takenUsername={username} onSelect={form.changeText} />
       )}
       {failureMessage !== undefined && (
-        <Banner
-          variant="danger"
-          message={failureMessage}
-          action={{ label: 'Retry', onPress: form.retryRequest }}
-        />
+        <RetryBanner message={failureMessage} onRetry={form.retryRequest} />
       )}
       <Group>
         <InfoRow

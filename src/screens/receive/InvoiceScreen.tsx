@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { CenteredContent } from '../../components/CenteredContent';
-import { Spinner } from '../../components/Spinner';
+import { Skeleton } from '../../components/Skeleton';
 import { StatusSummary } from '../../components/StatusSummary';
+import { sizes } from '../../constants/theme';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { useHasExpired } from '../../hooks/useCountdown';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { describeWalletError } from '../shared/describeWalletError';
+import { ResultSummary } from '../shared/ResultSummary';
 import { SheetPage } from '../shared/SheetPage';
+import { CodeSkeleton } from './CodeSkeleton';
 import { InvoicePaidPage } from './InvoicePaidPage';
 import { UnpaidInvoice } from './UnpaidInvoice';
 import { useIsInvoicePaid, useNewInvoice } from './useInvoice';
@@ -34,7 +36,7 @@ export function InvoiceScreen({ route }: SheetScreenProps<'Invoice'>): ReactNode
   if (error) {
     return (
       <SheetPage title="Invoice" footer={renderCreateButton('Retry')}>
-        <StatusSummary
+        <ResultSummary
           status="failed"
           title="No invoice created"
           message={describeWalletError(error, format)}
@@ -52,11 +54,7 @@ export function InvoiceScreen({ route }: SheetScreenProps<'Invoice'>): ReactNode
           message={`It can no longer be paid. Create a new one for ${amountText}.`}
         />
         {isOffline && (
-          <Banner
-            icon="wifi-off"
-            lead="You're offline."
-            message="Connect to see whether it was paid in time."
-          />
+          <ConnectionBanner message="Twofold can't tell yet whether it was paid in time." />
         )}
       </SheetPage>
     );
@@ -66,9 +64,10 @@ export function InvoiceScreen({ route }: SheetScreenProps<'Invoice'>): ReactNode
       {invoice ? (
         <UnpaidInvoice invoice={invoice} note={note} />
       ) : (
-        <CenteredContent>
-          <Spinner label="Creating invoice" />
-        </CenteredContent>
+        <>
+          <CodeSkeleton label="Creating invoice" />
+          <Skeleton height={2 * sizes.row} radius="md" />
+        </>
       )}
     </SheetPage>
   );

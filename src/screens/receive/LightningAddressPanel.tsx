@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { CenteredContent } from '../../components/CenteredContent';
 import { EmptyState } from '../../components/EmptyState';
-import { Spinner } from '../../components/Spinner';
 import { StatusSummary } from '../../components/StatusSummary';
 import type { LightningAddress } from '../../services/addresses/lightningAddressService';
 import { ClaimedAddress } from './ClaimedAddress';
+import { CodeSkeleton } from './CodeSkeleton';
 
 interface LightningAddressPanelProps {
   addressQuery: UseQueryResult<LightningAddress | null>;
@@ -26,18 +26,16 @@ export function LightningAddressPanel({ addressQuery }: LightningAddressPanelPro
       />
     );
   }
+  if (!isError) return <CodeSkeleton label="Looking up your address" />;
+
   return (
     <CenteredContent>
-      {isError ? (
-        <EmptyState
-          icon="wifi-off"
-          title="Can't look up your address"
-          message="Check your connection. Your Spark address still works."
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-        />
-      ) : (
-        <Spinner label="Looking up your Lightning address" />
-      )}
+      <EmptyState
+        icon="cloud-off"
+        title="Can't look up your address"
+        message="Check your connection. Your Spark address still works."
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
     </CenteredContent>
   );
 }

@@ -6,8 +6,8 @@ import { ChipRow } from '../../components/ChipRow';
 import { useBreakpoints } from '../../components/useBreakpoints';
 import { useLightningAddress } from '../../hooks/useLightningAddress';
 import type { SheetScreenProps } from '../../navigation/routes';
+import { DestinationLabel } from '../shared/DestinationLabel';
 import { SheetPage } from '../shared/SheetPage';
-import { DestinationLabel } from './DestinationLabel';
 import { LightningAddressPanel } from './LightningAddressPanel';
 import { SparkAddressPanel } from './SparkAddressPanel';
 
@@ -27,13 +27,13 @@ export function ReceiveScreen({ navigation }: SheetScreenProps<'Receive'>): Reac
       footer={
         <>
           {canClaim && (
-            <Button
-              label="Claim address"
-              variant="outline"
-              onPress={() => navigation.navigate('ClaimAddress')}
-            />
+            <Button label="Claim address" onPress={() => navigation.navigate('ClaimAddress')} />
           )}
-          <Button label="Request amount" onPress={() => navigation.navigate('RequestAmount')} />
+          <Button
+            label="Request amount"
+            variant={canClaim ? 'outline' : 'primary'}
+            onPress={() => navigation.navigate('RequestAmount')}
+          />
         </>
       }
     >

@@ -14,9 +14,10 @@ import { useAmountEntry } from '../../hooks/useAmountEntry';
 import { usePrice, type Price } from '../../hooks/usePrice';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { DestinationLabel } from '../shared/DestinationLabel';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
-import { DestinationLabel } from './DestinationLabel';
 
 /** In any script, this many characters fit the 639 bytes of a BOLT11 description. */
 const MAX_NOTE_LENGTH = 140;
@@ -64,11 +65,9 @@ export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmo
     >
       <CenteredContent gap="xs">
         <SwitchableAmount entry={entry} />
-        {!isShort && <DestinationLabel balances={['bitcoin']} />}
+        {!isShort && !isOffline && <DestinationLabel balances={['bitcoin']} />}
       </CenteredContent>
-      {isOffline && (
-        <Banner icon="wifi-off" lead="You're offline." message="Connect to create an invoice." />
-      )}
+      {isOffline && <ConnectionBanner pausedActivity="Requesting" />}
       {amountSats === undefined && (
         <Banner
           variant="warning"

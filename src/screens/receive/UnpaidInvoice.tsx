@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceBadge } from '../../components/BalanceBadge';
-import { Banner } from '../../components/Banner';
 import { DetailRow } from '../../components/DetailRow';
 import { FittedAmount } from '../../components/FittedAmount';
 import { Group } from '../../components/Group';
@@ -15,6 +14,7 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { usePrice } from '../../hooks/usePrice';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { WalletInvoice } from '../../services/spark/invoiceService';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { CountdownRow } from '../shared/CountdownRow';
 import { MemoRow } from '../shared/MemoRow';
 import { ShareableCode } from './ShareableCode';
@@ -35,11 +35,7 @@ export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode 
   return (
     <>
       {isOffline && (
-        <Banner
-          icon="wifi-off"
-          lead="You're offline."
-          message="This invoice can still be paid. You'll see the payment once you're back online."
-        />
+        <ConnectionBanner message="This invoice can still be paid. You'll see the payment when the connection is back." />
       )}
       <ShareableCode label="Invoice" text={invoice.encoded} qrValue={qrValue}>
         <View style={styles.amount}>

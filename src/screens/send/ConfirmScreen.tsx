@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CenteredContent } from '../../components/CenteredContent';
-import { Spinner } from '../../components/Spinner';
+import { PageSkeleton } from '../../components/PageSkeleton';
 import { getLastAmount, type Favourite } from '../../domain/favourites/favourite';
 import { useFavourites } from '../../hooks/useFavourites';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
@@ -50,9 +49,7 @@ function ConfirmContent({ navigation, route }: SheetScreenProps<'Confirm'>): Rea
   if (!input) {
     return (
       <SheetPage title="Confirm">
-        <CenteredContent>
-          <Spinner label="Loading payment" size="large" />
-        </CenteredContent>
+        <PageSkeleton label="Loading payment" />
       </SheetPage>
     );
   }

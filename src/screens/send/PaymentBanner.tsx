@@ -6,7 +6,7 @@ import { formatMoney, type MoneyFormat } from '../../domain/money/formatMoney';
 import type { PaymentQuote } from '../../domain/payments/quote';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
-import { ConnectionBanner } from '../home/ConnectionBanner';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { describeWalletError } from '../shared/describeWalletError';
 import { KeypadError } from '../shared/KeypadError';
 import { SessionFailureBanner } from '../unlock/SessionFailureBanner';
@@ -53,7 +53,7 @@ function renderBitcoinFallback({ cashError }: PaymentQuote, format: MoneyFormat)
   const reason = cashError
     ? describeQuoteError(cashError, format).message
     : "Your Digital Cash doesn't cover this.";
-  return <Banner lead="Paying from Bitcoin." message={reason} />;
+  return <Banner lead="Paying from Bitcoin." message={reason} announced />;
 }
 
 /** The one thing that the user most needs to know before paying, if there is any. */
@@ -62,7 +62,7 @@ export function PaymentBanner({ payment }: { payment: Payment }): ReactNode {
   const format = useMoneyFormat();
   const isOffline = useIsOffline();
 
-  if (isOffline && !isPaying) return <ConnectionBanner />;
+  if (isOffline && !isPaying) return <ConnectionBanner pausedActivity="Sending" />;
   if (quoteError) return renderQuoteError(quoteError, payment, format);
   if (quote && quote.shortfallMinor > 0n) return renderShortfall(quote, format);
   if (submission.error)

@@ -1,13 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { playHaptic } from '../../components/haptics';
-import { StatusSummary } from '../../components/StatusSummary';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useTransaction } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { useCloseSheet } from '../../navigation/useSheetNavigation';
+import { ResultSummary } from '../shared/ResultSummary';
 import { SheetPage } from '../shared/SheetPage';
 import { describeResult } from './describeResult';
 import { PaymentReceipt } from './PaymentReceipt';
@@ -24,15 +23,10 @@ export function PaymentResultScreen({
   // An expired payment can still turn up, so only a failed one is offered again.
   const canRetry = transaction?.status === 'failed' && !transaction.isRefundPending;
 
-  useEffect(() => {
-    if (result.status === 'success') playHaptic('success');
-    if (result.status === 'failed') playHaptic('failure');
-  }, [result.status]);
-
   const footer = (
     <>
       {canRetry ? (
-        <Button label="Try again" onPress={() => navigation.replace('Confirm', retryParams)} />
+        <Button label="Retry" onPress={() => navigation.replace('Confirm', retryParams)} />
       ) : (
         <Button label="Done" onPress={closeSheet} />
       )}
@@ -47,7 +41,7 @@ export function PaymentResultScreen({
 
   return (
     <SheetPage footer={footer}>
-      <StatusSummary {...result} />
+      <ResultSummary {...result} />
       {transaction?.status === 'completed' && <PaymentReceipt transaction={transaction} />}
       {notice && <Banner {...notice} />}
     </SheetPage>

@@ -7,7 +7,7 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { useNfcAvailability } from '../../hooks/useNfcAvailability';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
-import { ConnectionBanner } from '../home/ConnectionBanner';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { SheetPage } from '../shared/SheetPage';
 import { CameraDenied } from './CameraDenied';
 import { PayeeField } from './PayeeField';
@@ -43,13 +43,9 @@ export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): Re
           onChoosePhoto={() => void submitPhoto()}
         />
       )}
-      {isOffline && <ConnectionBanner />}
+      {isOffline && <ConnectionBanner pausedActivity="Sending" />}
       {state.status === 'rejected' && (
-        <Banner
-          variant="danger"
-          message={state.message}
-          action={{ label: 'OK', onPress: submission.resetSubmission }}
-        />
+        <Banner variant="danger" message={state.message} onDismiss={submission.resetSubmission} />
       )}
       <PayeeField submission={submission} />
       <ButtonRow>

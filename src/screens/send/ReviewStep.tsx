@@ -16,7 +16,6 @@ import { SourceRow } from './SourceRow';
 import type { Payment } from './usePayment';
 
 const NO_VALUE = '–';
-const HIDDEN_NAVIGATION = { onBack: undefined, onClose: undefined };
 
 interface ReviewStepProps {
   payment: Payment;
@@ -61,8 +60,8 @@ export function ReviewStep({
       layout={maxCommentLength > 0 ? 'form' : 'scroll'}
       gap="md"
       footer={footer}
+      isBusy={isPaying}
       {...(onBack && { onBack })}
-      {...(isPaying && HIDDEN_NAVIGATION)}
     >
       <PaymentSummary payment={payment} onEditAmount={onEditAmount} />
       <Group>

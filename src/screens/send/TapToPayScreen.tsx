@@ -5,6 +5,7 @@ import { CenteredContent } from '../../components/CenteredContent';
 import { PulseRings } from '../../components/PulseRings';
 import { StatusSummary } from '../../components/StatusSummary';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { findPaymentText } from '../../domain/payment-input/ndef';
 import { useNfcAvailability } from '../../hooks/useNfcAvailability';
@@ -37,6 +38,7 @@ export function TapToPayScreen({ navigation }: SheetScreenProps<'TapToPay'>): Re
     else submitScan(text);
   }
   useNfcSession(availability === 'on' && state.status === 'idle', handleResult);
+  useAnnouncement(state.status === 'resolving' ? 'Checking the code' : undefined);
 
   if (availability === 'off') {
     return (
@@ -55,7 +57,7 @@ export function TapToPayScreen({ navigation }: SheetScreenProps<'TapToPay'>): Re
   }
   if (state.status === 'rejected') {
     return (
-      <SheetPage title={TITLE} footer={<Button label="Try again" onPress={resetSubmission} />}>
+      <SheetPage title={TITLE} footer={<Button label="Retry" onPress={resetSubmission} />}>
         <StatusSummary
           status="neutral"
           icon="contactless"

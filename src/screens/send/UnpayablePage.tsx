@@ -17,7 +17,7 @@ export function UnpayablePage({ message, onRetry }: UnpayablePageProps): ReactNo
     <SheetPage
       footer={
         onRetry ? (
-          <Button label="Try again" onPress={onRetry} />
+          <Button label="Retry" onPress={onRetry} />
         ) : (
           <Button label="Done" onPress={closeSheet} />
         )

@@ -1,3 +1,4 @@
+import type { StatusSummaryProps } from '../../components/StatusSummary';
 import { BALANCE_NAMES } from '../../constants/balanceNames';
 import type { Transaction } from '../../domain/history/transaction';
 import { getCrossBalanceRefund } from '../../domain/history/transactionAmounts';
@@ -9,10 +10,7 @@ interface ResultNotice {
   message: string;
 }
 
-interface ResultDescription {
-  status: 'success' | 'pending' | 'failed' | 'neutral';
-  title: string;
-  message: string;
+interface ResultDescription extends StatusSummaryProps {
   /** Where the money is and what to do next, unless the payment has completed. */
   notice?: ResultNotice;
 }
@@ -60,6 +58,7 @@ export function describeResult(
     case 'expired':
       return {
         status: 'neutral',
+        icon: 'clock',
         title: 'Payment expired',
         message: `${amount} ${message}`,
         notice: EXPIRED_NOTICE,

@@ -1,18 +1,19 @@
 import { code as findCurrency } from 'currency-codes';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Group } from '../../components/Group';
-import { Spinner } from '../../components/Spinner';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { BITCOIN_UNIT_NAMES } from '../../constants/bitcoinUnitNames';
+import { sizes } from '../../constants/theme';
 import { usePreferences, useUpdatePreferences } from '../../contexts/PreferencesContext';
 import { formatMoney } from '../../domain/money/formatMoney';
 import type { Money } from '../../domain/money/money';
 import type { BitcoinUnit } from '../../domain/money/units';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { usePriceCurrencies } from '../../hooks/usePriceCurrencies';
+import { RetryBanner } from '../shared/RetryBanner';
 import { SheetPage } from '../shared/SheetPage';
 
 const BITCOIN_UNITS: BitcoinUnit[] = ['sats', 'btc'];
@@ -50,16 +51,15 @@ export function CurrencyScreen(): ReactNode {
           />
         ))}
       </Group>
-      {isPending && <Spinner label="Loading currencies" />}
+      {isPending && <Skeleton height={2 * sizes.row} radius="md" label="Loading currencies" />}
       {isLoadingError && (
-        <Banner
-          icon="wifi-off"
+        <RetryBanner
           message="Can't load more currencies. Check your connection."
-          action={{ label: 'Retry', onPress: () => void refetch() }}
+          onRetry={() => void refetch()}
         />
       )}
       <Text variant="caption" color="textMuted">
-        Digital Cash stays in US dollars, with the estimate under it.
+        1 BTC is 100 million sats. Digital Cash stays in US dollars, with the estimate under it.
       </Text>
     </SheetPage>
   );

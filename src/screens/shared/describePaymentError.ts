@@ -17,12 +17,12 @@ export const INPUT_ERROR_MESSAGES: Record<PaymentInputErrorCode, string> = {
   wrong_network: 'That code is for a different bitcoin network. Ask for another one.',
   insecure_url: "That code leads to a site that isn't secure, so Twofold won't contact it.",
   onchain_unsupported:
-    "That's an on-chain bitcoin address, which Twofold can't pay. Ask for a Lightning invoice.",
+    "That's a regular (on-chain) bitcoin address, which Twofold can't pay. Ask for a Lightning invoice.",
   bolt12_unsupported:
-    "That's a BOLT12 offer, which Twofold can't pay. Ask for an invoice or a Lightning address.",
+    "That's a newer kind of code (a BOLT12 offer), which Twofold can't pay. Ask for an invoice or a Lightning address.",
   lnurl_auth_unsupported: "That's a sign-in code, not a payment. Twofold doesn't sign in to sites.",
   other_chain_address:
-    "That address is on another chain, which Twofold can't pay. Ask for a Lightning invoice.",
+    "That address is on another network, which Twofold can't pay. Ask for a Lightning invoice.",
   recovery_phrase:
     "That looks like a recovery phrase. It was cleared and wasn't sent anywhere. Never share it.",
 };

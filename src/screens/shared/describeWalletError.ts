@@ -3,8 +3,8 @@ import { WalletError, type WalletErrorCode } from '../../domain/walletError';
 
 const MESSAGES: Record<WalletErrorCode, string> = {
   network_unreachable:
-    "Can't reach the network. No money has moved. Check your connection and try again.",
-  network_refused: 'The network refused this. No money has moved. Try again later.',
+    "Can't reach the wallet network. No money has moved. Check your connection and try again.",
+  network_refused: 'The wallet network refused this. No money has moved. Try again later.',
   storage_failed:
     "Couldn't save to this phone. No money has moved. Free up some space and try again.",
   insufficient_funds: "This balance doesn't cover the amount and its fee. No money has moved.",

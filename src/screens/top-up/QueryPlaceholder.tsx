@@ -2,8 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { CenteredContent } from '../../components/CenteredContent';
-import { Spinner } from '../../components/Spinner';
+import { PageSkeleton } from '../../components/PageSkeleton';
 import { StatusSummary } from '../../components/StatusSummary';
 import { SheetPage } from '../shared/SheetPage';
 
@@ -30,9 +29,7 @@ export function QueryPlaceholder({ title, subject, query }: QueryPlaceholderProp
   if (!query.isFetchedAfterMount) {
     return (
       <SheetPage title={title}>
-        <CenteredContent>
-          <Spinner label="Loading" size="large" />
-        </CenteredContent>
+        <PageSkeleton label="Loading" />
       </SheetPage>
     );
   }

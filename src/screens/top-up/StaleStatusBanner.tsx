@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
+import { RetryBanner } from '../shared/RetryBanner';
 
 export function StaleStatusBanner({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
-    <Banner
-      variant="warning"
-      icon="cloud-off"
+    <RetryBanner
       message="Can't check for updates. This is the last known status."
-      action={{ label: 'Retry', onPress: onRetry }}
+      onRetry={onRetry}
     />
   );
 }

@@ -1,28 +1,27 @@
 import type { ReactNode } from 'react';
 
-import { Group } from '../../components/Group';
-import { NavigationRow } from '../../components/NavigationRow';
 import type { SheetScreenProps } from '../../navigation/routes';
+import { DestinationLabel } from '../shared/DestinationLabel';
 import { SheetPage } from '../shared/SheetPage';
+import { MethodCard } from './MethodCard';
 import { PendingTopUps } from './PendingTopUps';
 
 export function TopUpScreen({ navigation }: SheetScreenProps<'TopUp'>): ReactNode {
   return (
     <SheetPage title="Top up">
-      <Group title="Add money to Digital Cash">
-        <NavigationRow
-          icon="credit-card"
-          label="By card"
-          description="Debit or credit. Usually arrives within minutes."
-          onPress={() => navigation.navigate('CardAmount')}
-        />
-        <NavigationRow
-          icon="link"
-          label="With USDC or USDT"
-          description="From an exchange, or a wallet on another network."
-          onPress={() => navigation.navigate('DepositSource')}
-        />
-      </Group>
+      <DestinationLabel balances={['cash']} />
+      <MethodCard
+        icon="credit-card"
+        label="By card"
+        description="Debit or credit. Usually arrives within minutes."
+        onPress={() => navigation.navigate('CardAmount')}
+      />
+      <MethodCard
+        icon="link"
+        label="With USDC or USDT"
+        description="From an exchange, or a wallet on another network."
+        onPress={() => navigation.navigate('DepositSource')}
+      />
       <PendingTopUps />
     </SheetPage>
   );

@@ -9,7 +9,7 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   provider_unavailable: "The provider isn't responding. No money has moved. Try again shortly.",
   provider_refused: 'The provider refused this top-up. No money has moved. Try another way.',
   unsupported_route: 'This network is no longer offered. No money has moved. Choose another.',
-  rate_limited: 'Too many tries. No money has moved. Wait a minute and try again.',
+  rate_limited: 'Too many attempts. No money has moved. Wait a minute and try again.',
 };
 
 const UNKNOWN_ERROR_MESSAGE = "Couldn't start this top-up. No money has moved. Try again later.";

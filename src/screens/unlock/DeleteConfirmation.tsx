@@ -11,7 +11,7 @@ import { useBreakpoints } from '../../components/useBreakpoints';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-const RISK_TEXTS = {
+const RISK_BANNERS = {
   not_backed_up: {
     lead: 'This wallet was never backed up.',
     message: 'Any money in it will be lost for good.',
@@ -25,16 +25,18 @@ const RISK_TEXTS = {
     message: 'Without its recovery phrase, that money is lost.',
   },
   pending_payment: {
+    variant: 'warning',
     lead: 'A payment is still pending.',
     message: "Deleting the wallet won't stop it. Wait until it finishes.",
   },
   has_address: {
+    variant: 'warning',
     lead: 'Its Lightning address stays active.',
     message: 'Payments to it will still go to this wallet, and no other wallet can claim the name.',
   },
-};
+} as const;
 
-export type DeletionRisk = keyof typeof RISK_TEXTS;
+export type DeletionRisk = keyof typeof RISK_BANNERS;
 
 interface DeleteConfirmationProps {
   Page: typeof Screen | typeof Sheet;
@@ -55,11 +57,11 @@ interface DeleteConfirmationProps {
 function RiskBanners({ risks }: { risks: readonly DeletionRisk[] }): ReactNode {
   const { isShort } = useBreakpoints();
   if (isShort && risks.length > 0) {
-    const lead = risks.map((risk) => RISK_TEXTS[risk].lead).join(' ');
+    const lead = risks.map((risk) => RISK_BANNERS[risk].lead).join(' ');
     return <Banner variant="danger" icon="alert-triangle" lead={lead} />;
   }
   return risks.map((risk) => (
-    <Banner key={risk} variant="danger" icon="alert-triangle" {...RISK_TEXTS[risk]} />
+    <Banner key={risk} variant="danger" icon="alert-triangle" {...RISK_BANNERS[risk]} />
   ));
 }
 

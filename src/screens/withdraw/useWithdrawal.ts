@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { playHaptic } from '../../components/haptics';
 import { useWalletServices } from '../../contexts/WalletServicesContext';
 import type { LnurlWithdrawRequest } from '../../domain/lnurl/lnurl';
 import { LnurlError } from '../../services/lnurl/lnurlError';
@@ -40,6 +41,7 @@ export function useWithdrawal(request: LnurlWithdrawRequest): WithdrawalState {
     mutationFn: requestWithdrawal,
     onError: () => {
       isLocked.current = false;
+      playHaptic('failure');
     },
   });
 

@@ -97,7 +97,7 @@ test('a quote that expires as it is confirmed is replaced, and nothing moves', a
   expect((await wallet.getBalances()).cashCents).toBe(10_000n);
 });
 
-test('a quote that arrives expired is not fetched again until Try again', async () => {
+test('a quote that arrives expired is not fetched again until Retry', async () => {
   const { simulator, sparkAddress: wallet } = await quoteConversion('2');
   await simulator.injectFault({ wallet, kind: 'slow', operation: 'orchestra.quote', count: 1 });
   await pressKeys('0');
@@ -106,7 +106,7 @@ test('a quote that arrives expired is not fetched again until Try again', async 
 
   jest.setSystemTime(Date.now() + 30_000);
 
-  await pressControl('Try again');
+  await pressControl('Retry');
   await expectEnabled('Confirm');
 });
 
@@ -137,7 +137,7 @@ test('a failed replacement for an expired quote can be retried', async () => {
   await expectText(/Can't reach the conversion service. No money has moved/);
 
   await simulator.clearFaults({ wallet });
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(await screen.findByLabelText('Confirm new quote')).toBeEnabled();
 });
@@ -147,7 +147,7 @@ test('going offline disables Confirm', async () => {
 
   await device.updateState({ isAirplaneModeOn: true });
 
-  await expectText("You're offline. Connect to convert.");
+  await expectText("You're offline. Converting is paused until you reconnect.");
   expect(screen.getByLabelText('Confirm')).toBeDisabled();
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { renderApp } from '../../../../test-support/renderApp';
@@ -117,4 +117,17 @@ test('an unsaved editor does not block the result of a payment link', async () =
   await pressControl('Pay $5.01');
 
   await expectText('Paid $5.00');
+});
+
+test('dismissing the damaged Favourites notice also removes it from Home', async () => {
+  const { device, storage, wallet } = await renderWithFavourite();
+  storage.records.set(`wallet:${wallet.keys.walletId}/favourites/9`, 'damaged');
+  await device.restartApp();
+  await pressControl("Some can't be read");
+
+  await pressControl('Dismiss');
+  await pressControl('Close');
+
+  await screen.findByText('Manage');
+  await waitFor(() => expect(screen.queryByText(/can't be read/)).toBeNull());
 });

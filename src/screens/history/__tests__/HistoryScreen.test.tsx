@@ -27,3 +27,19 @@ test('opening a search result dismisses the keyboard', async () => {
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
+
+test('Retry loads the history after a storage read has failed', async () => {
+  const { device, storage } = await renderUnlockedApp({ cashCents: 2_000n });
+  await screen.findByText('See all');
+  const listKeys = jest.spyOn(storage.records, 'keys').mockImplementation(() => {
+    throw new Error('getAllKeys failed');
+  });
+  await device.restartApp();
+  fireEvent.press(await screen.findByText('See all'));
+  await screen.findByText("Couldn't load your payments");
+  listKeys.mockRestore();
+
+  fireEvent.press(screen.getByText('Retry'));
+
+  expect(await screen.findByTestId('history-row')).toBeOnTheScreen();
+});

@@ -15,7 +15,7 @@ async function renderDismissedNotice() {
   storage.records.set(`${keyPrefix}/0`, 'damaged');
   await device.restartApp();
   await screen.findByText(NOTICE);
-  fireEvent.press(screen.getByText('OK'));
+  fireEvent.press(screen.getByLabelText('Dismiss'));
   await advanceTime(POLL_INTERVAL_MS);
   return { device, records: storage.records, keyPrefix };
 }

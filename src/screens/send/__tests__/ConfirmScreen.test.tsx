@@ -196,7 +196,7 @@ test('holding the amount pastes one, in the unit that it names', async () => {
   await expectText('85,879 sats');
 });
 
-test('Try again keeps the amount, balance and message of the failed payment', async () => {
+test('Retry keeps the amount, balance and message of the failed payment', async () => {
   const { device, simulator } = await renderUnlockedApp({ cashCents: 2_000n, sats: 10_000n });
   const payee = await simulator.createLightningAddress({ outcome: 'fail', commentAllowed: 40 });
   await openConfirm(device, payee.address);
@@ -207,7 +207,7 @@ test('Try again keeps the amount, balance and message of the failed payment', as
   fireEvent.changeText(screen.getByLabelText('Message to the payee'), 'Table 4');
   await pressControl('Pay 7,714 sats');
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   await expectEnabled('Pay 7,714 sats');
   expect(screen.getByLabelText('Message to the payee')).toHaveDisplayValue('Table 4');

@@ -37,7 +37,7 @@ test.each([
 });
 
 test.each([
-  ['an on-chain address', ONCHAIN_ADDRESS, /on-chain bitcoin address/],
+  ['an on-chain address', ONCHAIN_ADDRESS, /\(on-chain\) bitcoin address/],
   ['an expired invoice', buildInvoice({ timestampSec: 1_700_000_000 }), /invoice has expired/],
   ['a truncated invoice', INVOICE.slice(0, -9), /incomplete or has a typo/],
 ])('%s is rejected before Confirm', async (_name, text, expectedMessage) => {

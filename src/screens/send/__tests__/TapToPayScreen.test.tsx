@@ -26,14 +26,14 @@ test.each<[NfcReadResult, RegExp]>([
   [{ status: 'read', records: [] }, /has nothing to pay/],
   [{ status: 'timeout' }, /No reader was found/],
   [{ status: 'failed' }, /connection to the reader was lost/],
-])('%j ends the session until Try again', async (nfcTag, expectedMessage) => {
+])('%j ends the session until Retry', async (nfcTag, expectedMessage) => {
   const device = await startReader();
 
   await device.updateState({ nfcTag });
 
   await expectText(expectedMessage);
   expect(device.getState().isNfcReading).toBe(false);
-  await pressControl('Try again');
+  await pressControl('Retry');
   await waitFor(() => expect(device.getState().isNfcReading).toBe(true));
 });
 

@@ -51,7 +51,7 @@ test('a link that cannot be paid gives the reason without opening the camera', a
 
   await device.updateState({ incomingUrl: 'bitcoin:bc1qar0srrr7xfkvy5l643lydnw9re59gtzzwf5mdq' });
 
-  await expectText(/on-chain bitcoin address/);
+  await expectText(/\(on-chain\) bitcoin address/);
   expect(device.getState().isCameraActive).toBe(false);
 });
 
@@ -62,7 +62,7 @@ test('an unreachable payee can be tried again', async () => {
   await expectText(/example.com can't be reached/);
 
   await simulator.createLightningAddress({ address });
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   await expectText(address);
 });

@@ -142,7 +142,7 @@ test('a payment whose reply is lost stays pending without a retry, then complete
   fireEvent.press(payButton);
 
   await expectText('Sending 1,000 sats');
-  expect(screen.queryByLabelText('Try again')).toBeNull();
+  expect(screen.queryByLabelText('Retry')).toBeNull();
   await simulator.releaseInvoice({ invoice });
   await expectText('Paid 1,000 sats');
   expect(await getAttemptCount()).toBe(1);
@@ -175,7 +175,7 @@ test('a failed payment is retried through Confirm', async () => {
   const { simulator, wallet, invoice, payButton } = await confirmInvoice({ outcome: 'fail' });
   fireEvent.press(payButton);
 
-  await pressControl('Try again');
+  await pressControl('Retry');
   await simulator.releaseInvoice({ invoice, outcome: 'succeed' });
   await pressControl('Pay 1,005 sats');
 
@@ -189,7 +189,7 @@ test('a failed payment from Digital Cash is offered again once it is refunded', 
 
   await pressControl('Pay $5.01');
 
-  await expectText('Try again');
+  await expectText('Retry');
   expect((await wallet.getBalances()).cashCents).toBe(2_000n);
 });
 

@@ -37,12 +37,12 @@ export function CardAmountForm({ countryCode, limits }: CardAmountFormProps): Re
     <SheetPage
       title="Top up by card"
       gap={isShort ? 'xs' : 'md'}
-      {...(isSubmitting && { onBack: undefined, onClose: undefined })}
+      isBusy={isSubmitting}
       footer={
         <>
           <Keypad {...entry.keypadProps} disabled={isSubmitting} />
           {hasQuoteFailed ? (
-            <Button label="Try again" onPress={retryQuote} />
+            <Button label="Retry" onPress={retryQuote} />
           ) : (
             <Button label="Continue" disabled={!quote} busy={isSubmitting} onPress={submitOrder} />
           )}

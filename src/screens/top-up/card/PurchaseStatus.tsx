@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 
 import { DetailRow } from '../../../components/DetailRow';
 import { Group } from '../../../components/Group';
+import type { StatusSummaryProps } from '../../../components/StatusSummary';
 import {
   getCardStage,
   type CardPurchase,
   type CardStage,
 } from '../../../domain/top-up/cardPurchase';
 import { useClockValue } from '../../../hooks/useClockValue';
-import { TopUpSummary, type TopUpSummaryProps } from '../TopUpSummary';
+import { ResultSummary } from '../../shared/ResultSummary';
 import { useTopUpFormat } from '../useTopUpFormat';
 
 const CLOCK_INTERVAL_MS = 1_000;
 
-const SUMMARIES: Record<Exclude<CardStage, 'credited'>, TopUpSummaryProps> = {
+const SUMMARIES: Record<Exclude<CardStage, 'credited'>, StatusSummaryProps> = {
   in_provider: {
     status: 'pending',
     title: 'No payment yet',
@@ -51,9 +52,9 @@ export function PurchaseStatus({ purchase }: { purchase: CardPurchase }): ReactN
   return (
     <>
       {stage === 'credited' ? (
-        <TopUpSummary status="success" title={`Added ${amount}`} message="to Digital Cash" />
+        <ResultSummary status="success" title={`Added ${amount}`} message="to Digital Cash" />
       ) : (
-        <TopUpSummary {...SUMMARIES[stage]} />
+        <ResultSummary {...SUMMARIES[stage]} />
       )}
       {isPaid && (
         <Group>

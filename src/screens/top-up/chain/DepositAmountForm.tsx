@@ -40,7 +40,7 @@ export function DepositAmountForm({
     <SheetPage
       title={formatDepositSource(depositRoute)}
       gap={isShort ? 'xs' : 'md'}
-      {...(isSubmitting && { onBack: undefined, onClose: undefined })}
+      isBusy={isSubmitting}
       footer={
         <>
           <Keypad {...entry.keypadProps} disabled={isSubmitting} />

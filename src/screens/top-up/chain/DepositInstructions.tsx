@@ -24,7 +24,7 @@ export function DepositInstructions({ deposit }: { deposit: ChainDeposit }): Rea
       <Banner
         variant="danger"
         icon="alert-triangle"
-        lead={`Send only ${token} on the ${chainName} network. Funds sent on another network are lost.`}
+        lead={`Send only ${token} on the ${chainName} network. Money sent on another network is lost.`}
       />
       <CenteredContent>
         <QrCode

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { DetailRow } from '../../../components/DetailRow';
 import { Group } from '../../../components/Group';
+import type { StatusSummaryProps } from '../../../components/StatusSummary';
 import type { ChainDeposit, DepositStage } from '../../../domain/top-up/chainDeposit';
-import { TopUpSummary, type TopUpSummaryProps } from '../TopUpSummary';
+import { ResultSummary } from '../../shared/ResultSummary';
 import { useTopUpFormat, type TopUpFormat } from '../useTopUpFormat';
 
 interface DepositOutcomeProps {
@@ -14,7 +15,7 @@ interface DepositOutcomeProps {
 function describeOutcome(
   { deposit, stage }: DepositOutcomeProps,
   { formatDollars, formatTokens }: TopUpFormat,
-): TopUpSummaryProps {
+): StatusSummaryProps {
   const { token, chainName, creditCents, minCents } = deposit;
   switch (stage) {
     case 'detected':
@@ -58,7 +59,7 @@ export function DepositOutcome(props: DepositOutcomeProps): ReactNode {
 
   return (
     <>
-      <TopUpSummary {...describeOutcome(props, format)} />
+      <ResultSummary {...describeOutcome(props, format)} />
       {receivedCents !== undefined && (
         <Group>
           <DetailRow label="You sent" value={format.formatTokens(receivedCents, token)} />

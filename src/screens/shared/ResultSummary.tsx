@@ -1,12 +1,10 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { playHaptic } from '../../components/haptics';
-import { StatusSummary } from '../../components/StatusSummary';
-
-export type TopUpSummaryProps = ComponentProps<typeof StatusSummary>;
+import { StatusSummary, type StatusSummaryProps } from '../../components/StatusSummary';
 
 /** A `StatusSummary` that plays the haptic of a success or failure. */
-export function TopUpSummary(props: TopUpSummaryProps): ReactNode {
+export function ResultSummary(props: StatusSummaryProps): ReactNode {
   const { status } = props;
 
   useEffect(() => {
