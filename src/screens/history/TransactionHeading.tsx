@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { FittedAmount } from '../../components/FittedAmount';
 import { AMOUNT_COLORS } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import { spacing } from '../../constants/theme';
 import type { Transaction } from '../../domain/history/transaction';
 import { getTransactionTitle } from '../../domain/history/transactionTitle';
@@ -15,13 +16,14 @@ import { KIND_ICONS } from './transactionLabels';
 import { useFavouriteNames } from './useFavouriteNames';
 
 export function TransactionHeading({ transaction }: { transaction: Transaction }): ReactNode {
+  const { isShort } = useBreakpoints();
   const { sign, money, variant } = describeAmount(transaction);
   const { value, unit } = formatMoneyParts(money, useMoneyFormat());
   const title = getTransactionTitle(transaction, useFavouriteNames());
 
   return (
     <View style={styles.heading}>
-      <Avatar icon={KIND_ICONS[transaction.kind]} size="large" />
+      {!isShort && <Avatar icon={KIND_ICONS[transaction.kind]} size="large" />}
       <Text weight="bold" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </Text>

@@ -7,31 +7,31 @@ import { CenteredContent } from '../../components/CenteredContent';
 import { Keypad } from '../../components/Keypad';
 import { TextField } from '../../components/TextField';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import type { Money } from '../../domain/money/money';
+import type { Money, PriceTick } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { sanitizeText } from '../../domain/text/sanitizeText';
 import { useAmountEntry } from '../../hooks/useAmountEntry';
-import { usePrice, type Price } from '../../hooks/usePrice';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { DestinationLabel } from '../shared/DestinationLabel';
 import { SheetPage } from '../shared/SheetPage';
 import { SwitchableAmount } from '../shared/SwitchableAmount';
+import { useCurrentPrice } from '../shared/useCurrentPrice';
 
 /** In any script, this many characters fit the 639 bytes of a BOLT11 description. */
 const MAX_NOTE_LENGTH = 140;
 const ZERO_SATS: Money = { kind: 'bitcoin', amountMinor: 0n };
 
 /** Returns `undefined` for dollars without a current price. */
-function convertToSats(amount: Money, { tick, isStale }: Price): bigint | undefined {
+function convertToSats(amount: Money, price: PriceTick | undefined): bigint | undefined {
   if (amount.kind === 'bitcoin') return amount.amountMinor;
-  return tick && !isStale ? convertMoney(amount, tick).amountMinor : undefined;
+  return price && convertMoney(amount, price).amountMinor;
 }
 
 export function RequestAmountScreen({ navigation }: SheetScreenProps<'RequestAmount'>): ReactNode {
   const entry = useAmountEntry(ZERO_SATS);
-  const amountSats = convertToSats(entry.amount, usePrice());
+  const amountSats = convertToSats(entry.amount, useCurrentPrice());
   const [noteText, setNoteText] = useState('');
   const note = sanitizeText(noteText);
   const excessLength = note.length - MAX_NOTE_LENGTH;

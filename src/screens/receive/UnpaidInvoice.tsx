@@ -11,12 +11,12 @@ import { formatMoney, formatMoneyParts } from '../../domain/money/formatMoney';
 import type { Money } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { usePrice } from '../../hooks/usePrice';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { WalletInvoice } from '../../services/spark/invoiceService';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { CountdownRow } from '../shared/CountdownRow';
 import { MemoRow } from '../shared/MemoRow';
+import { useCurrentPrice } from '../shared/useCurrentPrice';
 import { ShareableCode } from './ShareableCode';
 
 interface UnpaidInvoiceProps {
@@ -26,7 +26,7 @@ interface UnpaidInvoiceProps {
 
 export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode {
   const format = useMoneyFormat();
-  const { tick, isStale } = usePrice();
+  const price = useCurrentPrice();
   const isOffline = useIsOffline();
   const amount: Money = { kind: 'bitcoin', amountMinor: invoice.amountSats };
   // Upper case selects the alphanumeric QR mode, which needs fewer modules.
@@ -40,9 +40,9 @@ export function UnpaidInvoice({ invoice, note }: UnpaidInvoiceProps): ReactNode 
       <ShareableCode label="Invoice" text={invoice.encoded} qrValue={qrValue}>
         <View style={styles.amount}>
           <FittedAmount {...formatMoneyParts(amount, format)} size="small" />
-          {tick && !isStale && (
+          {price && (
             <Text variant="caption" color="textMuted" align="center">
-              ≈ {formatMoney(convertMoney(amount, tick), format)}
+              ≈ {formatMoney(convertMoney(amount, price), format)}
             </Text>
           )}
         </View>

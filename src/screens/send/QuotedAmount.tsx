@@ -11,7 +11,7 @@ import {
 import type { PriceTick } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { usePrice } from '../../hooks/usePrice';
+import { useCurrentPrice } from '../shared/useCurrentPrice';
 import type { Payment } from './usePayment';
 
 function describeAmount(
@@ -40,9 +40,9 @@ function describeAmount(
 /** The amount in the paying balance's unit, above what the payee receives or else an estimate. */
 export function QuotedAmount({ payment }: { payment: Payment }): ReactNode {
   const format = useMoneyFormat();
-  const { tick, isStale } = usePrice();
+  const price = useCurrentPrice();
   // A space holds the caption's height.
-  const { headline, caption = ' ' } = describeAmount(payment, isStale ? undefined : tick, format);
+  const { headline, caption = ' ' } = describeAmount(payment, price, format);
 
   return (
     <>

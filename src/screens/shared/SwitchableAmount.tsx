@@ -9,15 +9,15 @@ import { formatMoney } from '../../domain/money/formatMoney';
 import { convertMoney } from '../../domain/money/price';
 import type { AmountEntry } from '../../hooks/useAmountEntry';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { usePrice } from '../../hooks/usePrice';
+import { useCurrentPrice } from './useCurrentPrice';
 import { usePasteAmount } from './usePasteAmount';
 
 /** The amount being typed, with a switch between dollars and bitcoin while the price is current. */
 export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
   const format = useMoneyFormat();
-  const { tick, isStale } = usePrice();
+  const price = useCurrentPrice();
   const pasteAmount = usePasteAmount(entry);
-  const estimate = tick && !isStale ? convertMoney(entry.amount, tick) : undefined;
+  const estimate = price && convertMoney(entry.amount, price);
   const otherUnitName =
     entry.amount.kind === 'cash' ? BITCOIN_UNIT_NAMES[format.bitcoinUnit] : 'dollars';
   return (

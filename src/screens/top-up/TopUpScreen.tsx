@@ -19,7 +19,7 @@ export function TopUpScreen({ navigation }: SheetScreenProps<'TopUp'>): ReactNod
       <MethodCard
         icon="link"
         label="With USDC or USDT"
-        description="From an exchange, or a wallet on another network."
+        description="Dollar tokens, from an exchange or a wallet on another network."
         onPress={() => navigation.navigate('DepositSource')}
       />
       <PendingTopUps />

@@ -8,16 +8,19 @@ import { FittedAmount } from '../../components/FittedAmount';
 import { Group } from '../../components/Group';
 import { Keypad } from '../../components/Keypad';
 import { Text } from '../../components/Text';
+import { useBreakpoints } from '../../components/useBreakpoints';
 import type { LnurlWithdrawRequest } from '../../domain/lnurl/lnurl';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { convertMoney } from '../../domain/money/price';
 import { useAmountEntry } from '../../hooks/useAmountEntry';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { usePrice } from '../../hooks/usePrice';
+import { useIsOffline } from '../../hooks/useWalletSnapshot';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { describePaymentError } from '../shared/describePaymentError';
 import { KeypadError } from '../shared/KeypadError';
 import { MemoRow } from '../shared/MemoRow';
 import { SheetPage } from '../shared/SheetPage';
+import { useCurrentPrice } from '../shared/useCurrentPrice';
 import type { WithdrawalState } from './useWithdrawal';
 
 interface WithdrawFormProps {
@@ -28,7 +31,9 @@ interface WithdrawFormProps {
 export function WithdrawForm({ request, state }: WithdrawFormProps): ReactNode {
   const { domain, description, minSats, maxSats } = request;
   const format = useMoneyFormat();
-  const { tick, isStale } = usePrice();
+  const price = useCurrentPrice();
+  const { isShort } = useBreakpoints();
+  const isOffline = useIsOffline();
   const { amount, display, keypadProps } = useAmountEntry({
     kind: 'bitcoin',
     amountMinor: maxSats,
@@ -46,7 +51,7 @@ export function WithdrawForm({ request, state }: WithdrawFormProps): ReactNode {
       {hasRange && <Keypad {...keypadProps} disabled={state.isSubmitting} />}
       <Button
         label={isInRange ? `Redeem ${formatMoney(amount, format)}` : 'Redeem'}
-        disabled={!isInRange}
+        disabled={!isInRange || isOffline}
         busy={state.isSubmitting}
         onPress={() => state.submitWithdrawal(amount.amountMinor)}
       />
@@ -54,15 +59,16 @@ export function WithdrawForm({ request, state }: WithdrawFormProps): ReactNode {
   );
 
   return (
-    <SheetPage title="Redeem" gap="md" footer={footer}>
+    <SheetPage title="Redeem" gap={isShort ? 'xs' : 'md'} footer={footer}>
       <CenteredContent>
         {!hasRange && <Avatar size="large" icon="gift" />}
         <FittedAmount {...display} />
         <Text variant="caption" color="textMuted" align="center">
-          {tick && !isStale && `≈ ${formatMoney(convertMoney(amount, tick), format)} `}
+          {price && `≈ ${formatMoney(convertMoney(amount, price), format)} `}
           into your Bitcoin
         </Text>
       </CenteredContent>
+      {isOffline && <ConnectionBanner pausedActivity="Redeeming" />}
       {errorMessage ? <KeypadError message={errorMessage} /> : null}
       <Group>
         <DetailRow label="From" value={domain} />

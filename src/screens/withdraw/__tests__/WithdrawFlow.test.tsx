@@ -65,3 +65,14 @@ test.each(['unreachable', 'invalid_response'] as const)(
     await expectText('Redeemed 2,100 sats');
   },
 );
+
+test('going offline disables Redeem', async () => {
+  const { device, simulator } = await renderUnlockedApp();
+  await openConfirm(device, (await simulator.createVoucher({ maxSats: 2_100n })).lnurl);
+  await expectText('Redeem 2,100 sats');
+
+  await device.updateState({ isAirplaneModeOn: true });
+
+  await expectText("You're offline. Redeeming is paused until you reconnect.");
+  expect(screen.getByLabelText('Redeem 2,100 sats')).toBeDisabled();
+});
