@@ -17,6 +17,8 @@ import { HistoryRow } from './HistoryRow';
 const INITIAL_ROW_LIMIT = 200;
 /** In viewport heights. */
 const END_THRESHOLD = 5;
+/** About one screen of items. By default, FlashList draws and measures two in each pass. */
+const DRAW_BATCH_SIZE = 12;
 
 interface HistoryListProps {
   transactions: Transaction[];
@@ -70,6 +72,7 @@ export const HistoryList = memo(function HistoryList({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      overrideProps={{ initialDrawBatchSize: DRAW_BATCH_SIZE }}
       onEndReached={extendList}
       onEndReachedThreshold={END_THRESHOLD}
       // FlashList's default would keep a new row above the viewport.
