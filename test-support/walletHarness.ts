@@ -13,6 +13,7 @@ import type { ConversionRequest, PaymentRequest } from '../src/domain/payments/q
 import { deriveWalletKeys } from '../src/services/keystore/keyDerivation';
 import type { SparkClient } from '../src/services/spark/sparkSdk';
 import { openWallet } from '../src/services/wallet/openWallet';
+import { buildSats } from './buildMoney';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { createStubBackend } from './stubBackend';
 import { unwrapResult } from './unwrapResult';
