@@ -1,10 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useWalletServices } from '../contexts/WalletServicesContext';
-import { DISMISSED_DAMAGE_COUNT_RECORD } from '../services/wallet/dismissedDamageCount';
+import {
+  DISMISSED_DAMAGE_COUNT_RECORDS,
+  type RecordGroup,
+} from '../services/wallet/dismissedDamageCount';
+import { useDamagedFavouriteCount } from './useFavourites';
 import { useWalletSnapshot } from './useWalletSnapshot';
-
-const DISMISSED_COUNT_QUERY_KEY = ['dismissed-damage-count'];
 
 interface DamagedRecordsNoticeState {
   isVisible: boolean;
@@ -12,20 +14,24 @@ interface DamagedRecordsNoticeState {
 }
 
 /** Dismissal keeps the damaged records and stores their count, so that new damage is reported. */
-export function useDamagedRecordsNotice(): DamagedRecordsNoticeState {
+export function useDamagedRecordsNotice(group: RecordGroup): DamagedRecordsNoticeState {
   const { store } = useWalletServices();
   const queryClient = useQueryClient();
-  const damagedRecordCount = useWalletSnapshot('damagedRecordCount');
+  const historyCount = useWalletSnapshot('damagedRecordCount');
+  const favouriteCount = useDamagedFavouriteCount();
+  const damagedRecordCount = group === 'history' ? historyCount : favouriteCount;
+  const record = DISMISSED_DAMAGE_COUNT_RECORDS[group];
+  const queryKey = [record.name];
   const { data: dismissedCount } = useQuery({
-    queryKey: DISMISSED_COUNT_QUERY_KEY,
-    queryFn: async () => (await store.readCache(DISMISSED_DAMAGE_COUNT_RECORD)) ?? 0,
+    queryKey,
+    queryFn: async () => (await store.readCache(record)) ?? 0,
     enabled: damagedRecordCount > 0,
     staleTime: Infinity,
   });
 
   function dismissNotice(): void {
-    queryClient.setQueryData(DISMISSED_COUNT_QUERY_KEY, damagedRecordCount);
-    void store.writeCache(DISMISSED_DAMAGE_COUNT_RECORD, damagedRecordCount);
+    queryClient.setQueryData(queryKey, damagedRecordCount);
+    void store.writeCache(record, damagedRecordCount);
   }
 
   return {

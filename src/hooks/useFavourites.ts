@@ -44,8 +44,8 @@ export function useFavourites(): UseQueryResult<Favourite[]> {
   return useFavouriteList('favourites');
 }
 
-export function useHasDamagedFavourites(): boolean {
-  return useFavouriteList('hasDamagedRecords').data ?? false;
+export function useDamagedFavouriteCount(): number {
+  return useFavouriteList('damagedRecordCount').data ?? 0;
 }
 
 /** Adds a Favourite if `id` is unset: one, however often the caller saves. */

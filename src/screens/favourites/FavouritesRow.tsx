@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useFavourites, useHasDamagedFavourites } from '../../hooks/useFavourites';
+import { useDamagedRecordsNotice } from '../../hooks/useDamagedRecordsNotice';
+import { useFavourites } from '../../hooks/useFavourites';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import { useOpenSheet } from '../../navigation/useSheetNavigation';
 import { useLastAmountFormatter } from './useLastAmountFormatter';
@@ -14,7 +15,7 @@ const MAX_CHIP_COUNT = 20;
 
 export function FavouritesRow(): ReactNode {
   const { data: favourites = [] } = useFavourites();
-  const hasDamagedFavourites = useHasDamagedFavourites();
+  const hasDamagedFavourites = useDamagedRecordsNotice('favourites').isVisible;
   const formatLastAmount = useLastAmountFormatter();
   const isOffline = useIsOffline();
   const openSheet = useOpenSheet();

@@ -7,12 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { useToast } from '../../components/ToastProvider';
 import type { Favourite } from '../../domain/favourites/favourite';
-import {
-  useFavourites,
-  useHasDamagedFavourites,
-  useRemoveFavourite,
-  useRestoreFavourite,
-} from '../../hooks/useFavourites';
+import { useDamagedRecordsNotice } from '../../hooks/useDamagedRecordsNotice';
+import { useFavourites, useRemoveFavourite, useRestoreFavourite } from '../../hooks/useFavourites';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { SheetPage } from '../shared/SheetPage';
 import { FavouriteList } from './FavouriteList';
@@ -42,7 +38,7 @@ function ListPlaceholder(): ReactNode {
 
 export function FavouritesScreen({ navigation }: SheetScreenProps<'Favourites'>): ReactNode {
   const { data: favourites = [] } = useFavourites();
-  const hasDamagedFavourites = useHasDamagedFavourites();
+  const damageNotice = useDamagedRecordsNotice('favourites');
   const removal = useRemoveFavourite();
   const restoration = useRestoreFavourite();
   const { showToast } = useToast();
@@ -57,11 +53,12 @@ export function FavouritesScreen({ navigation }: SheetScreenProps<'Favourites'>)
 
   const footer = (
     <>
-      {hasDamagedFavourites && (
+      {damageNotice.isVisible && (
         <Banner
           variant="warning"
           lead="Some Favourites can't be read."
           message="Your money isn't affected. Add the missing ones again."
+          onDismiss={damageNotice.dismissNotice}
         />
       )}
       {removal.isSuccess && (

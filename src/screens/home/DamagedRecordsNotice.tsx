@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { useDamagedRecordsNotice } from '../../hooks/useDamagedRecordsNotice';
 
 export function DamagedRecordsNotice(): ReactNode {
-  const { isVisible, dismissNotice } = useDamagedRecordsNotice();
+  const { isVisible, dismissNotice } = useDamagedRecordsNotice('history');
   if (!isVisible) return null;
 
   return (

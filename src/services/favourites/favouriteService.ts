@@ -14,7 +14,7 @@ import { RecordTable } from '../storage/recordTable';
 export interface FavouriteList {
   /** Sorted by name. */
   favourites: Favourite[];
-  hasDamagedRecords: boolean;
+  damagedRecordCount: number;
 }
 
 function createFavourite(id: string, fields: FavouriteFields): Favourite {
@@ -37,7 +37,7 @@ export class FavouriteService {
     await this.table.load();
     return {
       favourites: sortFavourites(this.table.listRows()),
-      hasDamagedRecords: this.table.hasDamagedPages,
+      damagedRecordCount: this.table.damagedPageCount,
     };
   }
 

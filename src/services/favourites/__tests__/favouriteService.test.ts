@@ -39,7 +39,7 @@ test('a damaged record is reported and never overwritten', async () => {
 
   expect(await service.listFavourites()).toMatchObject({
     favourites: [MUM],
-    hasDamagedRecords: true,
+    damagedRecordCount: 1,
   });
   expect(records.get('wallet:1/favourites/0')).toBe('{"version":1,"data":[{"na');
 });

@@ -5,7 +5,7 @@ import { createStubBackend } from '../../../../test-support/stubBackend';
 import { WALLET_CONFIG } from '../../../../test-support/walletHarness';
 import { HistoryRecords } from '../../history/historyRecords';
 import { PreferencesStore } from '../../session/preferences';
-import { DISMISSED_DAMAGE_COUNT_RECORD } from '../../wallet/dismissedDamageCount';
+import { DISMISSED_DAMAGE_COUNT_RECORDS } from '../../wallet/dismissedDamageCount';
 import { openWallet } from '../../wallet/openWallet';
 import { encodeRecord } from '../recordFormat';
 // What release 1.0 stored. Every later release must open it, so no record in it may change.
@@ -132,8 +132,11 @@ test('opens the preferences', async () => {
   });
 });
 
-test('opens the count of dismissed damaged records', async () => {
+test.each([
+  ['history', 2],
+  ['favourites', 1],
+] as const)('opens the dismissed damage count of %s', async (group, expectedCount) => {
   const { store } = (await openFixture()).services;
 
-  expect(await store.readCache(DISMISSED_DAMAGE_COUNT_RECORD)).toBe(2);
+  expect(await store.readCache(DISMISSED_DAMAGE_COUNT_RECORDS[group])).toBe(expectedCount);
 });
