@@ -9,7 +9,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 10_000;
 const STALENESS_CHECK_INTERVAL_MS = 10_000;
 
-export interface Price {
+interface Price {
   /** Unset until a price has been fetched once. After a failed request, the last one stays. */
   tick: PriceTick | undefined;
   isStale: boolean;

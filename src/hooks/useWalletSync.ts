@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useIsConnected } from '../contexts/DependenciesContext';
@@ -13,15 +18,25 @@ const WALLET_QUERY_KEY = ['sync', 'wallet'];
 function useSyncTask(
   task: () => Promise<void>,
   options: UseQueryOptions<null>,
-): { isFetched: boolean } {
+): UseQueryResult<null> {
   return useQuery({
+    notifyOnChangeProps: ['isFetched'],
     ...options,
     queryFn: async () => {
       await task();
       return null;
     },
-    notifyOnChangeProps: ['isFetched'],
   });
+}
+
+/** Reads the stored history into the wallet's snapshot. */
+export function useStoredHistoryLoad(): { isError: boolean; retryLoad: () => void } {
+  const { sync } = useWalletServices();
+  const { isError, refetch } = useSyncTask(() => sync.loadStoredHistory(), {
+    queryKey: ['sync', 'stored-history'],
+    notifyOnChangeProps: ['isError'],
+  });
+  return { isError, retryLoad: () => void refetch() };
 }
 
 /** Keeps the wallet in sync: on unlock, on resume, on reconnection, and by polling in the foreground. */
@@ -29,7 +44,7 @@ export function useWalletSync(): void {
   const { sync } = useWalletServices();
   const isConnected = useIsConnected();
 
-  useSyncTask(() => sync.loadStoredHistory(), { queryKey: ['sync', 'stored-history'] });
+  useStoredHistoryLoad();
   const { isFetched } = useSyncTask(() => sync.refreshWallet(), {
     queryKey: WALLET_QUERY_KEY,
     enabled: isConnected,

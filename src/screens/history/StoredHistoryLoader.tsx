@@ -1,19 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { CenteredContent } from '../../components/CenteredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
-import { useWalletServices } from '../../contexts/WalletServicesContext';
+import { useStoredHistoryLoad } from '../../hooks/useWalletSync';
 
 /** A skeleton until the rows reach the wallet's snapshot, or an error if storage cannot be read. */
 export function StoredHistoryLoader({ skeletonRowCount }: { skeletonRowCount: number }): ReactNode {
-  const { sync } = useWalletServices();
-  const { isError, refetch } = useQuery({
-    queryKey: ['sync', 'stored-history'],
-    queryFn: () => sync.loadStoredHistory().then(() => null),
-  });
-
+  const { isError, retryLoad } = useStoredHistoryLoad();
   if (!isError) return <ListSkeleton label="Loading payments" rowCount={skeletonRowCount} />;
 
   return (
@@ -22,7 +16,7 @@ export function StoredHistoryLoader({ skeletonRowCount }: { skeletonRowCount: nu
         icon="alert-circle"
         title="Couldn't load your payments"
         message="This phone's storage can't be read. Your money isn't affected."
-        action={{ label: 'Retry', onPress: () => void refetch() }}
+        action={{ label: 'Retry', onPress: retryLoad }}
       />
     </CenteredContent>
   );
