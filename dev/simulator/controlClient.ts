@@ -35,8 +35,9 @@ export function createControlClient({
       body: encodeJson(params ?? {}),
     });
     const text = await response.text();
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`command=${name} failed with status=${response.status}: ${text}`);
+    }
     return (decodeJson(text) as { result: unknown }).result;
   });
 }

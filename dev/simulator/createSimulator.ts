@@ -47,9 +47,9 @@ function createFetch(handleRequest: Simulator['handleRequest']): typeof fetch {
       signal.addEventListener('abort', rejectAsAborted);
       handleRequest(request).then((response) => {
         signal.removeEventListener('abort', rejectAsAborted);
-        if (response.status === DROPPED_CONNECTION_STATUS)
+        if (response.status === DROPPED_CONNECTION_STATUS) {
           reject(new TypeError('Network request failed'));
-        else resolve(response);
+        } else resolve(response);
       }, reject);
     });
 }

@@ -29,8 +29,9 @@ function parsePayment(session: Session, request: InvoiceRequest): Payment | stri
   const { rawTokenIdentifier, senderKey, expiresAtMs = Infinity, amount = request.amount } = fields;
   if (expiresAtMs <= session.now()) return 'Invoice expired';
   if (senderKey && senderKey !== session.identityKey) return 'Sender public key mismatch';
-  if (fields.isTokenInvoice && !rawTokenIdentifier)
+  if (fields.isTokenInvoice && !rawTokenIdentifier) {
     return 'No token identifier passed for tokens invoice';
+  }
   if (!amount) return 'No amount passed for nil amount invoice';
   const tokenIdentifier =
     rawTokenIdentifier &&
@@ -66,8 +67,9 @@ export async function fulfillSparkInvoice(
   session: Session,
   requests: InvoiceRequest[],
 ): Promise<FulfillResponse> {
-  if (requests.length === 0)
+  if (requests.length === 0) {
     throw createValidationError('No Spark invoices provided', 'sparkInvoices');
+  }
   const response: FulfillResponse = {
     satsTransactionSuccess: [],
     satsTransactionErrors: [],

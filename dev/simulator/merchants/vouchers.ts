@@ -44,8 +44,9 @@ export const voucherRoutes = new Hono<SimulatorEnv>().get(
     if (!voucher) return rejectRequest(context, 'This voucher does not exist.', 404);
     const failure = await simulateServiceFailure(context, voucher.options, stage);
     if (failure) return failure;
-    if (voucher.withdrawnSats > 0n)
+    if (voucher.withdrawnSats > 0n) {
       return rejectRequest(context, 'This voucher has already been used.');
+    }
 
     if (stage === 'lookup') {
       const { maxSats, minSats = maxSats, description = 'Voucher' } = voucher.options;

@@ -39,8 +39,9 @@ function executeOperation(
   // A request shows that the wallet is online, so its SDK has done its background work.
   const wallet = getWallet(ledger, request.identityKey);
   claimTransfers(ledger, wallet);
-  if (listUnspentOutputs(wallet).length > CONSOLIDATION_THRESHOLD)
+  if (listUnspentOutputs(wallet).length > CONSOLIDATION_THRESHOLD) {
     consolidateOutputs(ledger, wallet);
+  }
   try {
     const result = sparkOperations[operation]({ ledger, wallet }, request.params);
     const scope = { walletKey: request.identityKey, operation };

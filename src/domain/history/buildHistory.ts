@@ -70,8 +70,9 @@ export function buildHistory(sources: HistorySources): Transaction[] {
   const matchedAttempts = new Set(attemptsByTransferId.values());
   for (const attempt of attempts.values()) {
     // An attempt with a label has settled, and the app stopped before removing it.
-    if (!matchedAttempts.has(attempt) && !labels.has(attempt.id))
+    if (!matchedAttempts.has(attempt) && !labels.has(attempt.id)) {
       addRow(buildAttemptTransaction(attempt));
+    }
   }
   return history.sort(compareNewestFirst);
 }

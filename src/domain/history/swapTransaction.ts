@@ -43,7 +43,7 @@ function hasReturnArrived(order: SwapOrder, returnTransfer: Transfer | undefined
   );
 }
 
-export function isSwapSettled({ deposit, order, returnTransfer }: Swap): boolean {
+function isSwapSettled({ deposit, order, returnTransfer }: Swap): boolean {
   if (deposit.status === 'failed') return true;
   return order !== undefined && isSwapOrderFinal(order) && hasReturnArrived(order, returnTransfer);
 }

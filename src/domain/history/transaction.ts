@@ -8,13 +8,7 @@ import {
 } from '../money/moneySchemas';
 import { paymentDetailsSchema } from '../payments/paymentLabel';
 
-export const TRANSACTION_KINDS = [
-  'send',
-  'receive',
-  'convert',
-  'card_topup',
-  'chain_topup',
-] as const;
+const TRANSACTION_KINDS = ['send', 'receive', 'convert', 'card_topup', 'chain_topup'] as const;
 export const TRANSACTION_STATUSES = ['pending', 'completed', 'failed', 'expired'] as const;
 
 export type TransactionKind = (typeof TRANSACTION_KINDS)[number];

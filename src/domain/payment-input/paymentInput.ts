@@ -65,7 +65,7 @@ export interface PaymentConstraints {
 }
 
 /** A decoded input whose constraints have not been checked yet. */
-export interface PaymentCode extends PaymentConstraints {
+interface PaymentCode extends PaymentConstraints {
   input: PaymentInput;
 }
 

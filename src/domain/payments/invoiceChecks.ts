@@ -7,8 +7,9 @@ export function assertInvoiceUnpaid(paymentHash: string | undefined, history: Tr
   const statuses = history
     .filter(({ externalRef }) => externalRef === paymentHash)
     .map(({ status }) => status);
-  if (statuses.includes('completed'))
+  if (statuses.includes('completed')) {
     throw new WalletError('already_paid', `paymentHash=${paymentHash} is paid`);
+  }
   if (statuses.includes('pending')) {
     throw new WalletError('payment_in_progress', `paymentHash=${paymentHash} is being paid`);
   }

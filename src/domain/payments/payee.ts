@@ -9,7 +9,7 @@ import type { Bolt11Invoice, PaymentInput, SparkInvoice } from '../payment-input
 import { formatReusableTarget } from '../payment-input/reusableTarget';
 import type { PaymentDetails } from './paymentLabel';
 
-export type LightningDestination =
+type LightningDestination =
   { kind: 'bolt11'; invoice: Bolt11Invoice } | { kind: 'lnurl'; request: LnurlPayRequest };
 
 export type SparkDestination = Extract<PaymentInput, { kind: 'spark_address' | 'spark_invoice' }>;

@@ -65,10 +65,12 @@ export function PaymentBanner({ payment }: { payment: Payment }): ReactNode {
   if (isOffline && !isPaying) return <ConnectionBanner pausedActivity="Sending" />;
   if (quoteError) return renderQuoteError(quoteError, payment, format);
   if (quote && quote.shortfallMinor > 0n) return renderShortfall(quote, format);
-  if (submission.error)
+  if (submission.error) {
     return <Banner variant="danger" message={describeWalletError(submission.error, format)} />;
-  if (submission.authenticationFailure)
+  }
+  if (submission.authenticationFailure) {
     return <SessionFailureBanner failure={submission.authenticationFailure} />;
+  }
   const hasFallenBack = quote?.balance === 'bitcoin' && draft.expectedBalance === 'cash';
   return hasFallenBack ? renderBitcoinFallback(quote, format) : null;
 }

@@ -27,8 +27,9 @@ export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): Re
   async function submitPhoto(): Promise<void> {
     const photo = await scanner.scanPhoto().catch(() => ({ status: 'no_code' }) as const);
     if (photo.status === 'found') submission.submitText(photo.text);
-    if (photo.status === 'no_code')
+    if (photo.status === 'no_code') {
       submission.rejectInput("Couldn't find a QR code in that photo. Try a sharper or closer one.");
+    }
   }
 
   return (

@@ -24,8 +24,9 @@ function describeAmount(
 
   const amount = amounts?.amount ?? payee.fixedAmount ?? draft.entry.amount;
   const headline = formatMoneyParts(amount, format);
-  if (quote && quote.output.kind !== balance)
+  if (quote && quote.output.kind !== balance) {
     return { headline, caption: formatMoney(quote.output, format) };
+  }
   if (!price) return { headline };
 
   const estimate = convertMoney(amount, price);

@@ -27,8 +27,9 @@ export interface QuoteErrorDescription {
 
 export function describeQuoteError(error: Error, format: MoneyFormat): QuoteErrorDescription {
   const message = describePaymentError(error, format);
-  if (!(error instanceof WalletError) || TRANSIENT_CODES.includes(error.code))
+  if (!(error instanceof WalletError) || TRANSIENT_CODES.includes(error.code)) {
     return { message, remedy: 'retry' };
+  }
   const cashMessage = CASH_MESSAGES[error.code];
   if (cashMessage === undefined) return { message };
 

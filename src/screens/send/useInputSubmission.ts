@@ -54,8 +54,9 @@ export function useInputSubmission(onResolved: (text: string) => void): InputSub
       cacheResolvedText(resolved);
       onResolved(resolved.text);
     } catch (error) {
-      if (submissionId === latestSubmissionId.current)
+      if (submissionId === latestSubmissionId.current) {
         rejectInput(describePaymentError(error, format));
+      }
     }
   }
 

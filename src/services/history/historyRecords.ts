@@ -120,8 +120,9 @@ export class HistoryRecords {
       this.notes,
     ];
     const revision = tables.reduce((sum, table) => sum + table.revision, 0);
-    if (revision !== this.history.revision)
+    if (revision !== this.history.revision) {
       this.history = { revision, transactions: buildHistory(this.sources) };
+    }
     return this.history.transactions;
   }
 }

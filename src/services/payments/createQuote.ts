@@ -14,8 +14,9 @@ export async function createQuote(
   const debitUnits = getPlanTotalUnits(plan);
   let balance = (await balanceSync.getLatestBalances())[plan.balance];
   // A cached balance may be stale, so a shortfall is reported only from a new reading.
-  if (debitUnits > balance.availableUnits)
+  if (debitUnits > balance.availableUnits) {
     balance = (await balanceSync.refreshBalances())[plan.balance];
+  }
 
   const shortfallMinor = calculateShortfall(plan, balance.totalUnits);
   if (shortfallMinor === 0n && debitUnits > balance.availableUnits) {

@@ -32,8 +32,9 @@ export class PayeeResolver {
 
   /** Throws `WalletError` or `LnurlError`. Only an LNURL or a Lightning address takes a request. */
   async resolveInput(input: PaymentInput): Promise<ResolvedInput> {
-    if (await this.belongsToWallet(input))
+    if (await this.belongsToWallet(input)) {
       throw new WalletError('own_address', `kind=${input.kind} is this wallet's own`);
+    }
     switch (input.kind) {
       case 'bolt11':
         return this.resolveInvoice(buildBolt11Payee(input.invoice));

@@ -27,8 +27,9 @@ function planSparkPayment(
 ): PlannedPayment {
   const plan = { balance, amountUnits, maxFeeUnits: 0n, paymentHash, details };
   const output = { kind: balance, amountMinor: roundUnitsUp(balance, amountUnits) };
-  if (destination.kind === 'spark_address')
+  if (destination.kind === 'spark_address') {
     return { plan: { ...plan, recipient: destination }, output };
+  }
 
   const { invoice } = destination;
   const invoiceExpiresAtMs = invoice.expiresAtMs ?? undefined;

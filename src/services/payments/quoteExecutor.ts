@@ -51,8 +51,9 @@ export class QuoteExecutor {
 
     const outcome = await sender.sendAttempt(client, attempt);
     state.publishHistory();
-    if (outcome.status === 'refused')
+    if (outcome.status === 'refused') {
       throw new WalletError(outcome.code, `quoteId=${quote.id} was refused`);
+    }
     return attempt.id;
   }
 

@@ -53,8 +53,9 @@ export class SparkConnection {
   private async connect(signal: AbortSignal): Promise<SparkClient> {
     const { seed, identityPublicKey } = this.keys;
     // Given an empty seed, the SDK silently creates a new wallet.
-    if (seed.length !== SEED_LENGTH)
+    if (seed.length !== SEED_LENGTH) {
       throw new Error(`seed has length=${seed.length}, expected ${SEED_LENGTH}`);
+    }
     const sdk = await this.loadSparkSdk();
     const { wallet } = await sdk.initialize({
       mnemonicOrSeed: seed,

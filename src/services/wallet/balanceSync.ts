@@ -33,8 +33,9 @@ export class BalanceSync {
   /** Returns the whole of a balance, from a new reading. */
   async fetchMaxUnits(balance: BalanceKind): Promise<bigint> {
     const { totalUnits } = (await this.refreshBalances())[balance];
-    if (totalUnits === 0n)
+    if (totalUnits === 0n) {
       throw new WalletError('insufficient_funds', `balance=${balance} is empty`);
+    }
     return totalUnits;
   }
 

@@ -12,8 +12,9 @@ function createService(records = new Map<string, string>()) {
 
 test('lists by name, whatever the case', async () => {
   const service = createService();
-  for (const name of ['rent', 'Zoe', 'Cafe'])
+  for (const name of ['rent', 'Zoe', 'Cafe']) {
     await service.saveFavourite(name, { name, target: `${name}@example.com` });
+  }
 
   const { favourites } = await service.listFavourites();
 

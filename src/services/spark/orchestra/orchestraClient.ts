@@ -53,8 +53,9 @@ export class OrchestraClient {
     replySchema: v.GenericSchema<unknown, Reply>,
   ): Promise<Reply> {
     const response = (await this.fetchResponse(request)) ?? (await this.fetchResponse(request));
-    if (!response)
+    if (!response) {
       throw new WalletError('swap_unreachable', `Orchestra did not answer path=${request.path}`);
+    }
 
     const body: unknown = await response.json().catch(() => undefined);
     if (!response.ok) {

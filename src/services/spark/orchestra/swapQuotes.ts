@@ -155,8 +155,9 @@ export class SwapQuotes {
     )?.limits;
 
     const minUnits = limits?.exactIn?.requestAmount?.minAmountSmallest ?? 0n;
-    if (request.from === 'bitcoin' && request.amountUnits < minUnits)
+    if (request.from === 'bitcoin' && request.amountUnits < minUnits) {
       return { kind: 'bitcoin', amountMinor: minUnits };
+    }
     const cents =
       limits?.orderNotionalUsd?.[code === 'swap_below_minimum' ? 'minCents' : 'maxCents'];
     return cents ? { kind: 'cash', amountMinor: cents } : undefined;

@@ -16,8 +16,9 @@ async function openFixture() {
   const { keystore, keyValueStore } = createEmptyKeystore(
     new Map(Object.entries(fixture.secureStorage)),
   );
-  for (const [key, text] of Object.entries(fixture.asyncStorage))
+  for (const [key, text] of Object.entries(fixture.asyncStorage)) {
     keyValueStore.items.set(key, text);
+  }
   const { keys, settings } = await keystore.unlockWithPasskey();
   const { fetch, requests } = createStubBackend();
   const loadSparkSdk = () => Promise.reject(new Error('offline'));
