@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { fixedColors } from '../constants/theme';
 import { Disc } from './Disc';
@@ -16,7 +16,7 @@ export interface BalanceBadgeProps {
   kind: keyof typeof SIGN_PATHS;
 }
 
-export function BalanceBadge({ kind }: BalanceBadgeProps): ReactElement {
+export const BalanceBadge = memo(function BalanceBadge({ kind }: BalanceBadgeProps): ReactElement {
   return (
     <Disc diameter={DIAMETER} backgroundColor={fixedColors[kind]}>
       <StrokeIcon
@@ -27,4 +27,4 @@ export function BalanceBadge({ kind }: BalanceBadgeProps): ReactElement {
       />
     </Disc>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ interface BottomFadeProps {
 }
 
 /** Fades the content at the bottom of its parent into the background colour. */
-export function BottomFade({ height }: BottomFadeProps): ReactElement {
+export const BottomFade = memo(function BottomFade({ height }: BottomFadeProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
 
@@ -26,7 +26,7 @@ export function BottomFade({ height }: BottomFadeProps): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },

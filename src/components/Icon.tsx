@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorName } from '../constants/theme';
 import { StrokeIcon } from './StrokeIcon';
@@ -27,7 +27,11 @@ function isCustomIcon(name: IconName): name is CustomIconName {
 }
 
 /** Decorative: the surrounding control or text carries the accessible name. */
-export function Icon({ name, size = 'medium', color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 'medium',
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
 
   if (isCustomIcon(name)) {
@@ -42,4 +46,4 @@ export function Icon({ name, size = 'medium', color = 'text' }: IconProps): Reac
       color={colors[color]}
     />
   );
-}
+});

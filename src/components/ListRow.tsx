@@ -3,10 +3,10 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { spacing, type ColorName } from '../constants/theme';
 import { Avatar } from './Avatar';
-import { Divider } from './Divider';
 import type { IconName } from './Icon';
 import { joinLabels } from './joinLabels';
 import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
 export const AMOUNT_COLORS = { default: 'text', credit: 'success', void: 'textMuted' } as const;
@@ -45,51 +45,51 @@ export function ListRow({
   hasDivider = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+
   return (
-    <View>
-      <Touchable
-        aria-label={joinLabels(title, amount, status, subtitle)}
-        {...touchableProps}
-        onPress={() => onPress()}
-        style={styles.row}
-      >
-        <Avatar name={title} icon={icon} />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text numberOfLines={1} style={styles.leading}>
-              {title}
+    <Touchable
+      aria-label={joinLabels(title, amount, status, subtitle)}
+      {...touchableProps}
+      onPress={() => onPress()}
+      style={[styles.row, hasDivider && styles.divided, { borderBottomColor: colors.border }]}
+    >
+      <Avatar name={title} icon={icon} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text numberOfLines={1} style={styles.leading}>
+            {title}
+          </Text>
+          {amount !== undefined && (
+            <Text
+              weight="bold"
+              color={AMOUNT_COLORS[amountVariant]}
+              style={amountVariant === 'void' && styles.struckThrough}
+            >
+              {amount}
             </Text>
-            {amount !== undefined && (
-              <Text
-                weight="bold"
-                color={AMOUNT_COLORS[amountVariant]}
-                style={amountVariant === 'void' && styles.struckThrough}
-              >
-                {amount}
-              </Text>
-            )}
-          </View>
-          <View style={styles.line}>
-            {subtitle !== undefined && (
-              <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.leading}>
-                {subtitle}
-              </Text>
-            )}
-            {status !== undefined && (
-              <Text variant="caption" color={statusColor}>
-                {status}
-              </Text>
-            )}
-          </View>
+          )}
         </View>
-      </Touchable>
-      {hasDivider && <Divider />}
-    </View>
+        <View style={styles.line}>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.leading}>
+              {subtitle}
+            </Text>
+          )}
+          {status !== undefined && (
+            <Text variant="caption" color={statusColor}>
+              {status}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  divided: { borderBottomWidth: 1 },
   lines: {
     flex: 1,
     minHeight: MIN_ROW_HEIGHT,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -23,7 +23,8 @@ export interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   scale?: number;
 }
 
-export function Text({
+/** Memoized, because a key press renders its whole page and changes few of the texts. */
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'text',
@@ -45,4 +46,4 @@ export function Text({
   };
 
   return <NativeText {...textProps} allowFontScaling={false} style={[themedStyle, style]} />;
-}
+});
