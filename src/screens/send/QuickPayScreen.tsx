@@ -3,17 +3,27 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DetailRow } from '../../components/DetailRow';
+import { Group } from '../../components/Group';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { parsePaymentInput } from '../../domain/payment-input/parsePaymentInput';
 import { useNfcAvailability } from '../../hooks/useNfcAvailability';
+import { usePreload } from '../../hooks/usePreload';
 import { useIsOffline } from '../../hooks/useWalletSnapshot';
 import type { SheetScreenProps } from '../../navigation/routes';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { SheetPage } from '../shared/SheetPage';
 import { CameraDenied } from './CameraDenied';
 import { PayeeField } from './PayeeField';
+import { PaymentForm } from './PaymentForm';
+import { PaymentSummary } from './PaymentSummary';
 import { useCameraAccess } from './useCameraAccess';
 import { useInputSubmission } from './useInputSubmission';
 import { Viewfinder } from './Viewfinder';
+
+function loadConfirmModules(): unknown[] {
+  return [DetailRow, Group, PaymentForm, PaymentSummary, parsePaymentInput];
+}
 
 export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): ReactNode {
   const { scanner } = useDependencies().device;
@@ -23,6 +33,7 @@ export function QuickPayScreen({ navigation }: SheetScreenProps<'QuickPay'>): Re
   const submission = useInputSubmission((text) => navigation.navigate('Confirm', { text }));
   const { state } = submission;
   const isBusy = state.status === 'resolving';
+  usePreload(loadConfirmModules);
 
   async function submitPhoto(): Promise<void> {
     const photo = await scanner.scanPhoto().catch(() => ({ status: 'no_code' }) as const);

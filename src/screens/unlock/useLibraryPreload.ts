@@ -1,32 +1,39 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
 import { QueryClient } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
+import { Animated as NativeAnimated, Modal } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-/** Loading blocks the JavaScript thread, which must first be free to open the prompt. */
-const PRELOAD_DELAY_MS = 150;
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { formatTime } from '../../domain/history/formatDate';
+import { getNumberSeparators } from '../../domain/money/locale';
+import { usePreload } from '../../hooks/usePreload';
 
-/** With Metro's `inlineRequires`, a module is evaluated when one of its exports is first read. */
-function loadHomeLibraries(): unknown[] {
+function loadLibraries(languageTag: string): unknown[] {
   return [
     Animated,
+    FlashList,
     GestureDetector,
     KeyboardProvider,
+    Modal,
+    NativeAnimated.View,
     QueryClient,
     Svg,
     createBottomTabNavigator,
-    format,
+    xchacha20poly1305,
+    // date-fns and Intl load their locale data on the first call.
+    formatTime(0),
+    getNumberSeparators(languageTag),
   ];
 }
 
-/** Loads Home's largest libraries while the user is busy with the unlock prompt. */
+/** Loads the largest libraries of Home and History during the unlock prompt. */
 export function useLibraryPreload(): void {
-  useEffect(() => {
-    const timer = setTimeout(loadHomeLibraries, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { region } = useDependencies().device;
+  usePreload(useCallback(() => loadLibraries(region.getLanguageTag()), [region]));
 }
