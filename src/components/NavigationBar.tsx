@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
@@ -15,7 +15,13 @@ interface NavigationBarProps {
   onClose?: () => void;
 }
 
-export function NavigationBar({ title, step, onBack, onClose }: NavigationBarProps): ReactElement {
+/** Memoized, because a key press renders its whole page. */
+export const NavigationBar = memo(function NavigationBar({
+  title,
+  step,
+  onBack,
+  onClose,
+}: NavigationBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -38,7 +44,7 @@ export function NavigationBar({ title, step, onBack, onClose }: NavigationBarPro
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -23,8 +23,7 @@ export interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   scale?: number;
 }
 
-/** Memoized, because a key press renders its whole page and changes few of the texts. */
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   weight,
   color = 'text',
@@ -46,4 +45,4 @@ export const Text = memo(function Text({
   };
 
   return <NativeText {...textProps} allowFontScaling={false} style={[themedStyle, style]} />;
-});
+}
