@@ -14,10 +14,28 @@ export interface SearchContext {
 const TERMS =
   /[-+]?(?:(?:\$|usd) ?)?\d[\d.,']*(?: \d{3}\b[\d.,]*)*(?: ?(?:\$|usd|dollars?|sat(?:oshi)?s?|btc))?(?= |$)|\S+/g;
 
+/** Folding is most of a search's cost. A transaction is immutable, so its entry stays valid. */
+const foldedTexts = new WeakMap<Transaction, string>();
+
+function getFoldedText(transaction: Transaction): string {
+  let text = foldedTexts.get(transaction);
+  if (text === undefined) {
+    const { counterparty = '', memo = '', note = '' } = transaction;
+    text = foldText(`${counterparty} ${memo} ${note}`);
+    foldedTexts.set(transaction, text);
+  }
+  return text;
+}
+
 function buildSearchText(transaction: Transaction, favouriteNames: FavouriteNames): string {
-  const { counterparty = '', memo = '', note = '' } = transaction;
-  const name = getTrustedName(transaction, favouriteNames) ?? '';
-  return foldText(`${name} ${counterparty} ${memo} ${note}`);
+  const name = getTrustedName(transaction, favouriteNames);
+  const text = getFoldedText(transaction);
+  return name === undefined ? text : `${foldText(name)} ${text}`;
+}
+
+/** Fills the cache ahead of the first search, which then is as fast as the later ones. */
+export function prepareSearch(transactions: readonly Transaction[]): void {
+  transactions.forEach(getFoldedText);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -25,7 +25,11 @@ interface HistoryFiltersProps {
   onChange: (filter: HistoryFilter) => void;
 }
 
-export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+/** Memoized, because History renders a second time to apply each search. */
+export const HistoryFilters = memo(function HistoryFilters({
+  filter,
+  onChange,
+}: HistoryFiltersProps): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const kindLabel = KIND_OPTIONS.find(({ value }) => value === filter.kind)?.label;
 
@@ -58,4 +62,4 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
       />
     </>
   );
-}
+});

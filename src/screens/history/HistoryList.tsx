@@ -14,7 +14,7 @@ import type { RowOptions } from './describeRow';
 import { HistoryRow } from './HistoryRow';
 
 /** FlashList lays out every item that it is given, so the list starts short and doubles at its end. */
-const INITIAL_ROW_LIMIT = 200;
+const INITIAL_ROW_LIMIT = 100;
 /** In viewport heights. */
 const END_THRESHOLD = 5;
 /** About one screen of items. By default, FlashList draws and measures two in each pass. */

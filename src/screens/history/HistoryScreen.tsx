@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
 import { filterHistory, type HistoryFilter } from '../../domain/history/filterHistory';
+import { prepareSearch } from '../../domain/history/searchHistory';
 import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 import { ExportButton } from './ExportButton';
 import { HistoryFilters } from './HistoryFilters';
@@ -23,13 +24,15 @@ export function HistoryScreen(): ReactNode {
   const transactions = useWalletSnapshot('transactions');
   const [filter, setFilter] = useState(NO_FILTER);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const appliedFilter = useDeferredValue(filter);
-  const rowOptions = useRowOptions(appliedFilter.balance);
+  const { balance, kind } = filter;
+  const query = useDeferredValue(filter.query);
+  const rowOptions = useRowOptions(balance);
   const { favouriteNames } = rowOptions;
   const { separators } = rowOptions.format;
   const matches = useMemo(
-    () => filterHistory(transactions ?? [], appliedFilter, { separators, favouriteNames }),
-    [transactions, appliedFilter, separators, favouriteNames],
+    () =>
+      filterHistory(transactions ?? [], { balance, kind, query }, { separators, favouriteNames }),
+    [transactions, balance, kind, query, separators, favouriteNames],
   );
 
   function toggleSearch(): void {
@@ -59,7 +62,8 @@ export function HistoryScreen(): ReactNode {
             size="small"
             placeholder="Name, note or amount"
             value={filter.query}
-            onChangeText={(query) => setFilter({ ...filter, query })}
+            onChangeText={(text) => setFilter({ ...filter, query: text })}
+            onFocus={() => prepareSearch(matches)}
             maxLength={MAX_QUERY_LENGTH}
             autoFocus
             autoCapitalize="none"
@@ -74,7 +78,7 @@ export function HistoryScreen(): ReactNode {
         // The key starts each new result at its first row. It also avoids FlashList's
         // `index out of bounds` error, which a late layout event throws after the data shrinks.
         <HistoryList
-          key={JSON.stringify(appliedFilter)}
+          key={JSON.stringify([balance, kind, query])}
           transactions={matches}
           rowOptions={rowOptions}
         />

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildTransaction } from '../../../../test-support/buildTransaction';
 import { getNumberSeparators } from '../../money/locale';
 import { filterHistory, type HistoryFilter } from '../filterHistory';
+import { prepareSearch } from '../searchHistory';
 
 const HISTORY = [
   buildTransaction({
@@ -109,4 +110,14 @@ test('no query throws', () => {
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+test('finds a note that was edited after the search was prepared', () => {
+  const transaction = buildTransaction({ note: 'Rent' });
+  const edited = { ...transaction, note: 'Deposit' };
+  const context = { separators: getNumberSeparators('en-GB'), favouriteNames: new Map() };
+
+  prepareSearch([transaction]);
+
+  expect(filterHistory([edited], { query: 'deposit' }, context)).toEqual([edited]);
 });
