@@ -10,11 +10,14 @@ export interface Money {
 
 export type Balances = Record<BalanceKind, Money>;
 
-export interface PriceTick {
+export interface BitcoinPrice {
   /** For example `BTC/USD`. */
   pair: string;
   /** The decimal price of one bitcoin. */
   price: string;
+}
+
+export interface PriceTick extends BitcoinPrice {
   fetchedAt: string;
 }
 

@@ -1,7 +1,7 @@
 import { getCurrencyDecimals } from './currency';
 import { parseDecimal } from './decimal';
 import { divideRoundingToNearest } from './division';
-import type { Money, PriceTick } from './money';
+import type { BitcoinPrice, Money, PriceTick } from './money';
 import { SATS_PER_BITCOIN } from './units';
 
 const MAX_PRICE_AGE_MS = 10 * 60_000;
@@ -10,18 +10,18 @@ const PRICE_EXTRA_DECIMALS = 6;
 const PRICE_SCALE = parseDecimal('1', PRICE_EXTRA_DECIMALS);
 
 /** Returns the price of one bitcoin in minor units, multiplied by `PRICE_SCALE`. */
-function getScaledPrice(tick: PriceTick): bigint {
+function getScaledPrice(tick: BitcoinPrice): bigint {
   const currency = tick.pair.slice('BTC/'.length);
   return parseDecimal(tick.price, getCurrencyDecimals(currency) + PRICE_EXTRA_DECIMALS);
 }
 
 /** Returns the value of non-negative `sats` in the nearest minor unit of the tick's currency. */
-export function convertSatsToFiatMinor(sats: bigint, tick: PriceTick): bigint {
+export function convertSatsToFiatMinor(sats: bigint, tick: BitcoinPrice): bigint {
   return divideRoundingToNearest(sats * getScaledPrice(tick), SATS_PER_BITCOIN * PRICE_SCALE);
 }
 
 /** Returns the nearest number of sats to a non-negative amount of the tick's currency. */
-function convertFiatMinorToSats(amountMinor: bigint, tick: PriceTick): bigint {
+function convertFiatMinorToSats(amountMinor: bigint, tick: BitcoinPrice): bigint {
   return divideRoundingToNearest(
     amountMinor * SATS_PER_BITCOIN * PRICE_SCALE,
     getScaledPrice(tick),
@@ -29,7 +29,7 @@ function convertFiatMinorToSats(amountMinor: bigint, tick: PriceTick): bigint {
 }
 
 /** Estimates `money` in the other balance's unit. */
-export function convertMoney({ kind, amountMinor }: Money, usdTick: PriceTick): Money {
+export function convertMoney({ kind, amountMinor }: Money, usdTick: BitcoinPrice): Money {
   return kind === 'cash'
     ? { kind: 'bitcoin', amountMinor: convertFiatMinorToSats(amountMinor, usdTick) }
     : { kind: 'cash', amountMinor: convertSatsToFiatMinor(amountMinor, usdTick) };
@@ -38,8 +38,8 @@ export function convertMoney({ kind, amountMinor }: Money, usdTick: PriceTick): 
 /** Estimates `cents` in minor units of `localTick`'s currency, without rounding to sats on the way. */
 export function convertCentsToFiatMinor(
   cents: bigint,
-  usdTick: PriceTick,
-  localTick: PriceTick,
+  usdTick: BitcoinPrice,
+  localTick: BitcoinPrice,
 ): bigint {
   return divideRoundingToNearest(cents * getScaledPrice(localTick), getScaledPrice(usdTick));
 }

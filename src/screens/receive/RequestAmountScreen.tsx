@@ -7,7 +7,7 @@ import { CenteredContent } from '../../components/CenteredContent';
 import { Keypad } from '../../components/Keypad';
 import { TextField } from '../../components/TextField';
 import { useBreakpoints } from '../../components/useBreakpoints';
-import type { Money, PriceTick } from '../../domain/money/money';
+import type { BitcoinPrice, Money } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { sanitizeText } from '../../domain/text/sanitizeText';
 import { useAmountEntry } from '../../hooks/useAmountEntry';
@@ -24,7 +24,7 @@ const MAX_NOTE_LENGTH = 140;
 const ZERO_SATS: Money = { kind: 'bitcoin', amountMinor: 0n };
 
 /** Returns `undefined` for dollars without a current price. */
-function convertToSats(amount: Money, price: PriceTick | undefined): bigint | undefined {
+function convertToSats(amount: Money, price: BitcoinPrice | undefined): bigint | undefined {
   if (amount.kind === 'bitcoin') return amount.amountMinor;
   return price && convertMoney(amount, price).amountMinor;
 }

@@ -8,7 +8,7 @@ import {
   type MoneyFormat,
   type MoneyParts,
 } from '../../domain/money/formatMoney';
-import type { PriceTick } from '../../domain/money/money';
+import type { BitcoinPrice } from '../../domain/money/money';
 import { convertMoney } from '../../domain/money/price';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useCurrentPrice } from '../shared/useCurrentPrice';
@@ -16,7 +16,7 @@ import type { Payment } from './usePayment';
 
 function describeAmount(
   { payee, draft, quote, amounts, balance, isBlocked }: Payment,
-  price: PriceTick | undefined,
+  price: BitcoinPrice | undefined,
   format: MoneyFormat,
 ): { headline?: MoneyParts; caption?: string } {
   const isQuoting = !quote && !isBlocked;

@@ -4,7 +4,7 @@ import type { BalanceKind, Money } from '../../domain/money/money';
 import { getPreferredBalance, type Payee } from '../../domain/payments/payee';
 import type { PaymentRequest } from '../../domain/payments/quote';
 import { useAmountEntry, type AmountEntry } from '../../hooks/useAmountEntry';
-import { usePrice } from '../../hooks/usePrice';
+import { usePriceTick } from '../../hooks/usePrice';
 import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 
 /** The choices of an earlier payment: a Favourite's last one, or one that failed. */
@@ -28,7 +28,7 @@ export interface PaymentDraft {
 /** Holds the user's choices on Confirm. */
 export function usePaymentDraft(payee: Payee, prefill: PaymentPrefill | undefined): PaymentDraft {
   const preferredBalance = getPreferredBalance(payee, useWalletSnapshot('balances'));
-  const { tick: price } = usePrice();
+  const price = usePriceTick();
   const entry = useAmountEntry(prefill?.amount ?? { kind: preferredBalance, amountMinor: 0n });
   const [balance, selectBalance] = useState(prefill?.balance);
   const [isMax, setIsMax] = useState(false);

@@ -11,7 +11,7 @@ import type { PaymentQuote } from '../../domain/payments/quote';
 import type { Result } from '../../domain/result';
 import { useExecuteQuote } from '../../hooks/useExecuteQuote';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { usePrice } from '../../hooks/usePrice';
+import { usePriceTick } from '../../hooks/usePrice';
 import type { AuthenticationResult } from '../../services/device/deviceServices';
 
 type AuthenticationFailure = Exclude<AuthenticationResult, 'success'>;
@@ -35,7 +35,7 @@ export interface PaymentSubmission {
 export function usePaymentSubmission(): PaymentSubmission {
   const { authentication } = useDependencies().device;
   const { paymentAuthThresholdCents: thresholdCents } = usePreferences();
-  const { tick: price } = usePrice();
+  const price = usePriceTick();
   const format = useMoneyFormat();
   const { mutateAsync: executeQuote } = useExecuteQuote();
   // A second press can arrive before the render that disables the button.

@@ -19,6 +19,7 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const POLL_INTERVAL_MS = 5_000;
+const PRICE_RETRY_INTERVAL_MS = 10_000;
 const FUNDS = { cashCents: 24_860n, sats: 1_284_300n };
 
 /** Every visible part of Home contains a `Text`, so its calls are Home's renders. */
@@ -65,6 +66,18 @@ test('keeps the last price, and marks it stale after 10 minutes', async () => {
 
   await advanceTime(2 * MINUTE_MS);
   expect(screen.getByText('≈ $834.80 · stale')).toBeOnTheScreen();
+});
+
+test('removes the stale mark when the same price is fetched again', async () => {
+  const { backend } = await renderHome();
+  const priceRoute = backend.routes['GET /price/btcusd']!;
+  backend.routes['GET /price/btcusd'] = buildErrorResponse(503, 'price_unavailable');
+  await advanceTime(11 * MINUTE_MS);
+
+  backend.routes['GET /price/btcusd'] = priceRoute;
+  await advanceTime(PRICE_RETRY_INTERVAL_MS);
+
+  expect(screen.getByText('≈ $834.80')).toBeOnTheScreen();
 });
 
 test('keeps Digital Cash in dollars, with both estimates in the chosen currency', async () => {
