@@ -35,6 +35,7 @@ export function AmountCard({ amount, isMuted, children, ...card }: AmountCardPro
           size="small"
           align="left"
           color={isMuted ? 'textMuted' : 'text'}
+          testID={`${card.kind}-amount`}
         />
       </View>
       {children}

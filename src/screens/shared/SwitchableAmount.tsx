@@ -30,6 +30,7 @@ export function SwitchableAmount({ entry }: { entry: AmountEntry }): ReactNode {
         <FittedAmount
           {...entry.display}
           color={entry.amount.amountMinor === 0n ? 'textMuted' : 'text'}
+          testID="typed-amount"
         />
       </Touchable>
       {estimate && (
