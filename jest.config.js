@@ -9,6 +9,12 @@ const FULLY_COVERED_DIRECTORIES = [
   'src/services/spark',
 ];
 
+/** They hold no statement. With `workerThreads`, Jest prints an error for a file that no test loads. */
+const TYPE_ONLY_FILES = [
+  'src/domain/{lnurl/lnurl,network,result}.ts',
+  'src/services/{keystore/walletKeys,spark/sparkSdk,spark/transferFeed}.ts',
+];
+
 /** `*.test.ts`: code that needs no React Native. */
 const nodeProject = {
   displayName: 'node',
@@ -55,6 +61,7 @@ module.exports = {
   ),
   collectCoverageFrom: [
     ...FULLY_COVERED_DIRECTORIES.map((directory) => `${directory}/**/*.ts`),
+    ...TYPE_ONLY_FILES.map((pattern) => `!${pattern}`),
     '!**/__tests__/**',
   ],
   coverageReporters: [['text', { skipFull: true }]],
