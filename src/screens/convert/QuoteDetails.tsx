@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DetailRow } from '../../components/DetailRow';
@@ -15,8 +15,15 @@ interface QuoteDetailsProps {
   sourceBalance: Money | undefined;
 }
 
-export function QuoteDetails({ quote, sourceBalance }: QuoteDetailsProps): ReactNode {
+export const QuoteDetails = memo(function QuoteDetails({
+  quote,
+  sourceBalance,
+}: QuoteDetailsProps): ReactNode {
   const { separators } = useMoneyFormat();
+  // The first key press mounts these rows, and its digit must not wait for them.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
+
   const isReplacement = quote?.replacesExpiredQuote === true;
   const expiryLabel = isReplacement ? 'New quote expires in' : 'Quote expires in';
   // A balance is shown rounded down and a debit rounded up, so Max can read one cent higher.
@@ -47,4 +54,4 @@ export function QuoteDetails({ quote, sourceBalance }: QuoteDetailsProps): React
       )}
     </View>
   );
-}
+});
