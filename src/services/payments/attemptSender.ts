@@ -61,14 +61,19 @@ export class AttemptSender {
     recordOutcome: (outcome: SendOutcome) => Promise<void>,
   ): Promise<SendOutcome> {
     this.activeIds.add(attempt.id);
-    const send = async (): Promise<SendOutcome> => {
+    const result = await runWithTimeout(SEND_TIMEOUT_MS, async () => {
       const outcome = await sendTransfer(client, attempt, this.options.usdbTokenIdentifier);
       // If the outcome cannot be stored, reconciliation finds it on the network.
-      await Promise.allSettled([recordOutcome(outcome)]);
-      this.activeIds.delete(attempt.id);
-      return outcome;
-    };
-    return runWithTimeout(SEND_TIMEOUT_MS, send).catch(() => ({ status: 'unknown' }));
+      const recording = Promise.allSettled([recordOutcome(outcome)]).then(() =>
+        this.activeIds.delete(attempt.id),
+      );
+      return { outcome, recording };
+    }).catch(() => undefined);
+    if (!result) return { status: 'unknown' };
+
+    // Outside the timeout, which would otherwise report a removed attempt as pending.
+    await result.recording;
+    return result.outcome;
   }
 
   private async recordAcceptance({ id, swap }: Attempt, outcome: SendOutcome): Promise<void> {
@@ -76,6 +81,9 @@ export class AttemptSender {
     const { records, swapOrders, sparkAddress } = this.options;
     const { transferId } = outcome;
     await records.attempts.updateRow(id, { state: 'accepted', transferId });
-    if (swap && transferId) await swapOrders.submitDeposit(swap.quoteId, transferId, sparkAddress);
+    if (swap && transferId) {
+      // Orchestra also detects the deposit by itself, so the result does not wait for this.
+      void Promise.allSettled([swapOrders.submitDeposit(swap.quoteId, transferId, sparkAddress)]);
+    }
   }
 }

@@ -135,6 +135,18 @@ test('expires a pending transaction whose refusal arrives after the timeout', as
   expect(app.findTransaction(id)?.status).toBe('expired');
 });
 
+test('reports a refusal whose journal removal ends after the timeout', async () => {
+  const { app, executeQuote } = await quoteInvoice();
+  await app.injectFault({ kind: 'refused', operation: 'payLightningInvoice' });
+  const { multiRemove } = app.keyValueStore;
+  jest.spyOn(app.keyValueStore, 'multiRemove').mockImplementation(async (keys) => {
+    await jest.advanceTimersByTimeAsync(11_000);
+    await multiRemove(keys);
+  });
+
+  await expect(executeQuote()).rejects.toMatchObject({ code: 'network_refused' });
+});
+
 test('records nothing when the SDK finds a Spark invoice invalid', async () => {
   const app = await openWalletHarness({
     sats: 10_000n,
