@@ -86,10 +86,16 @@ export class TransferSync {
     const hasReachedTime = page.transfers.some(
       ({ id, createdAtMs }) => createdAtMs <= timeMs && rows.has(id),
     );
+    if (!hasReachedTime && page.olderCursor !== undefined) {
+      const olderPage = await this.feeds[balance].fetchPage(
+        OLDER_PAGE_SIZE,
+        page.olderCursor,
+        rows,
+      );
+      await this.storePagesBackTo(balance, olderPage, timeMs);
+    }
+    // Older pages are stored first, so that no known row has a gap behind it.
     await this.storeUpdates(page.transfers);
-    if (hasReachedTime || page.olderCursor === undefined) return;
-    const olderPage = await this.feeds[balance].fetchPage(OLDER_PAGE_SIZE, page.olderCursor, rows);
-    await this.storePagesBackTo(balance, olderPage, timeMs);
   }
 
   private async fetchUnsettledTransfers(

@@ -120,7 +120,8 @@ test("still pays when operators do not list a receipt's parent", async () => {
   expect(app.findTransaction(id)?.status).toBe('completed');
 });
 
-test('leaves no gap behind a receipt that its sender has backdated', async () => {
+/** Syncs 20 receipts, and then receives 31 more, of which the sender has backdated the last. */
+async function receiveBackdatedPayment() {
   const app = await openWalletHarness();
   async function receiveCents(receiptCount: number) {
     for (let index = 0; index < receiptCount; index += 1) {
@@ -134,6 +135,28 @@ test('leaves no gap behind a receipt that its sender has backdated', async () =>
   await receiveCents(30);
   jest.setSystemTime(Date.now() - 5 * 60_000);
   await receiveCents(1);
+  return app;
+}
+
+test('leaves no gap behind a receipt that its sender has backdated', async () => {
+  const app = await receiveBackdatedPayment();
+
+  await app.settleWallet();
+
+  expect(app.listTransactions()).toHaveLength(51);
+});
+
+test('leaves no gap when the page behind a backdated receipt fails to load', async () => {
+  const app = await receiveBackdatedPayment();
+  const fetchFromSimulator = app.sdkFetch.getMockImplementation()!;
+  app.sdkFetch.mockImplementation((url, init) =>
+    /"cursor":"/.test(String(init?.body))
+      ? Promise.reject(new TypeError('Network request failed'))
+      : fetchFromSimulator(url, init),
+  );
+  await expect(app.settleWallet()).rejects.toMatchObject({ code: 'network_unreachable' });
+
+  app.sdkFetch.mockImplementation(fetchFromSimulator);
   await app.settleWallet();
 
   expect(app.listTransactions()).toHaveLength(51);
