@@ -102,13 +102,13 @@ def context(app):
 def create_client(app):
     """Returns a factory of clients, each of which signs as a new wallet."""
 
-    def create(target_app=app, client_address="192.0.2.1"):
+    def create_signed_client(target_app=app, client_address="192.0.2.1"):
         transport = ASGITransport(target_app, client=(client_address, 50000))
         return AsyncClient(
             transport=transport, base_url="https://api.twofold.example", auth=WalletAuth()
         )
 
-    return create
+    return create_signed_client
 
 
 @pytest.fixture

@@ -56,14 +56,14 @@ class InterruptibleProvider:
 def create_disconnected_client(create_client, settings, providers):
     """Returns a factory of clients for an API whose PostgreSQL is at another loopback `port`."""
 
-    def create(port):
+    def create_client_for_port(port):
         overrides = {
             "database_url": f"postgresql://127.0.0.1:{port}/twofold",
             "database_timeout_sec": 0.02,
         }
         return create_client(create_app(settings.model_copy(update=overrides), providers))
 
-    return create
+    return create_client_for_port
 
 
 async def test_routes_answer_503_without_the_database_and_recover(client, samples, database_url):

@@ -16,11 +16,11 @@ async def purchase_id(client, clock):
 
 @pytest.fixture
 def poll_purchase(client, clock, purchase_id):
-    async def poll():
+    async def poll_status():
         clock.shift(MIN_POLL_INTERVAL)
         return (await client.get(f"/card/{purchase_id}")).json()
 
-    return poll
+    return poll_status
 
 
 async def test_credited_purchase_has_all_details(card_provider, purchase_id, poll_purchase):

@@ -40,14 +40,14 @@ async def instructions(service, order):
 def advance_deposit(service, deposit_service, orchestra, instructions):
     """Moves the deposit to a stage on the provider's side, and returns what `service` reports."""
 
-    async def advance(stage):
+    async def advance_to_stage(stage):
         if service is deposit_service:
             await deposit_service.advance_deposit(instructions.deposit_address, stage)
         else:
             orchestra.advance_order(instructions.provider_reference, ORDER_STATUS_BY_STAGE[stage])
         return await service.get_deposit(instructions.provider_reference)
 
-    return advance
+    return advance_to_stage
 
 
 async def test_only_existing_pairs_are_routes(routes):

@@ -17,11 +17,11 @@ async def deposit(client, clock):
 
 @pytest.fixture
 def poll_deposit(client, clock, deposit):
-    async def poll():
+    async def poll_status():
         clock.shift(MIN_POLL_INTERVAL)
         return (await client.get(f"/deposits/{deposit['id']}")).json()
 
-    return poll
+    return poll_status
 
 
 async def test_status_moves_from_awaiting_to_credited(deposit_service, deposit, poll_deposit):

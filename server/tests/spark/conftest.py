@@ -24,11 +24,11 @@ def call_oracle():
         command, stdin=subprocess.PIPE, stdout=subprocess.PIPE, text=True
     ) as node:
 
-        def call(name, **parameters):
+        def call_function(name, **parameters):
             print(json.dumps({"name": name, "parameters": parameters}), file=node.stdin, flush=True)
             return json.loads(node.stdout.readline())
 
-        yield call
+        yield call_function
 
 
 @pytest.fixture

@@ -13,12 +13,12 @@ from twofold.top_ups.progress import TopUpProgress, TopUpStage
 def run_watcher(client, context, clock):
     """Advances the clock, runs the job once, and returns the stored statuses."""
 
-    async def run(elapsed_time=MIN_POLL_INTERVAL):
+    async def run_watcher_after(elapsed_time=MIN_POLL_INTERVAL):
         clock.shift(elapsed_time)
         await watch_top_ups(context)
         return [top_up["status"] for top_up in await list_top_ups(client)]
 
-    return run
+    return run_watcher_after
 
 
 async def test_cancelled_purchase_is_credited_later(client, card_provider, run_watcher):
