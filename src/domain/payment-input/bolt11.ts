@@ -1,14 +1,11 @@
-import { hex } from '@scure/base';
-
 import { divideRoundingUp } from '../money/division';
 import { BITCOIN_SUPPLY_SATS, MSAT_PER_SAT } from '../money/units';
 import type { Result } from '../result';
-import { sanitizeText } from '../text/sanitizeText';
-import { decodeUtf8 } from '../text/utf8';
 import {
   BITS_PER_WORD,
-  convertWordsToBytes,
+  convertWordsToHex,
   convertWordsToNumber,
+  convertWordsToText,
   decodeBolt11Envelope,
   type Bolt11EnvelopeErrorCode,
 } from './bolt11Envelope';
@@ -100,9 +97,9 @@ export function decodeBolt11(text: string): Result<Bolt11Invoice, Bolt11ErrorCod
     value: {
       encoded: text.toLowerCase(),
       ...networkAndAmount.value,
-      paymentHash: hex.encode(convertWordsToBytes(paymentHash)),
-      description: description ? sanitizeText(decodeUtf8(convertWordsToBytes(description))) : null,
-      descriptionHash: descriptionHash ? hex.encode(convertWordsToBytes(descriptionHash)) : null,
+      paymentHash: convertWordsToHex(paymentHash),
+      description: description ? convertWordsToText(description) : null,
+      descriptionHash: descriptionHash ? convertWordsToHex(descriptionHash) : null,
       createdAtMs: timestampSec * 1_000,
       expiresAtMs: convertExpiryToMs(timestampSec + expirySec),
     },

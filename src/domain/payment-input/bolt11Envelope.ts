@@ -1,6 +1,8 @@
-import { bech32, utils } from '@scure/base';
+import { bech32, hex, utils } from '@scure/base';
 
 import type { Result } from '../result';
+import { sanitizeText } from '../text/sanitizeText';
+import { decodeUtf8 } from '../text/utf8';
 
 /** The tagged fields that a payer reads, as 5-bit words. */
 type Bolt11Fields = Partial<Record<FieldName, number[]>>;
@@ -53,6 +55,15 @@ export function convertWordsToPaddedBytes(words: number[]): Uint8Array {
 /** Drops a final partial byte. */
 export function convertWordsToBytes(words: number[]): Uint8Array {
   return convertWordsToPaddedBytes(words).slice(0, Math.floor((words.length * BITS_PER_WORD) / 8));
+}
+
+export function convertWordsToHex(words: number[]): string {
+  return hex.encode(convertWordsToBytes(words));
+}
+
+/** The result is free of control and bidirectional characters. */
+export function convertWordsToText(words: number[]): string {
+  return sanitizeText(decodeUtf8(convertWordsToBytes(words)));
 }
 
 function readFields(words: number[]): Result<Bolt11Fields, Bolt11EnvelopeErrorCode> {

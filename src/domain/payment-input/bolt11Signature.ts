@@ -1,10 +1,10 @@
 import { secp256k1 } from '@noble/curves/secp256k1';
 import { sha256 } from '@noble/hashes/sha2';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
-import { hex } from '@scure/base';
 
 import {
   convertWordsToBytes,
+  convertWordsToHex,
   convertWordsToPaddedBytes,
   type Bolt11Envelope,
 } from './bolt11Envelope';
@@ -35,7 +35,7 @@ export function hasValidSignature(envelope: Bolt11Envelope): boolean {
   try {
     const signature = secp256k1.Signature.fromBytes(bytes.slice(0, RECOVERY_ID_INDEX));
     if (payee) {
-      const payeePublicKey = hex.encode(convertWordsToBytes(payee));
+      const payeePublicKey = convertWordsToHex(payee);
       return !signature.hasHighS() && recoverPayeePublicKey(envelope) === payeePublicKey;
     }
     // Without a payee field, whichever key is recovered is the payee. One exists if r and the
