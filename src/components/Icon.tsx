@@ -1,5 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import type { ColorName } from '../constants/theme';
 import { StrokeIcon } from './StrokeIcon';
@@ -11,14 +12,13 @@ const CUSTOM_PATHS = {
   scan: 'M3 8V5a2 2 0 0 1 2-2h3M16 3h3a2 2 0 0 1 2 2v3M21 16v3a2 2 0 0 1-2 2h-3M8 21H5a2 2 0 0 1-2-2v-3M7 12h10',
   'swap-direction': 'M2 7l4-4 4 4M6 3v13a4 4 0 0 0 4 4h1M22 17l-4 4-4-4M18 21V8a4 4 0 0 0-4-4h-1',
 };
-const ICON_SIZES = { small: 16, medium: 20, large: 24, extraLarge: 48 };
 
 type CustomIconName = keyof typeof CUSTOM_PATHS;
 export type IconName = CustomIconName | keyof typeof Feather.glyphMap;
 
 interface IconProps {
   name: IconName;
-  size?: keyof typeof ICON_SIZES;
+  size?: keyof typeof sizeStyles;
   color?: ColorName;
 }
 
@@ -32,18 +32,31 @@ export const Icon = memo(function Icon({
   size = 'medium',
   color = 'text',
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, themeStyles } = useTheme();
 
   if (isCustomIcon(name)) {
-    return <StrokeIcon path={CUSTOM_PATHS[name]} size={ICON_SIZES[size]} color={colors[color]} />;
+    const { fontSize } = sizeStyles[size];
+    return <StrokeIcon path={CUSTOM_PATHS[name]} size={fontSize} color={colors[color]} />;
   }
+  // `useAppFonts` has loaded the font. Feather's own component would check that for each icon.
   return (
-    <Feather
+    <NativeText
       aria-hidden
       allowFontScaling={false}
-      name={name}
-      size={ICON_SIZES[size]}
-      color={colors[color]}
-    />
+      style={[styles.glyph, sizeStyles[size], themeStyles.color[color]]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </NativeText>
   );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), userSelect: 'none' },
+});
+
+const sizeStyles = StyleSheet.create({
+  small: { fontSize: 16 },
+  medium: { fontSize: 20 },
+  large: { fontSize: 24 },
+  extraLarge: { fontSize: 48 },
 });

@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   fontFamilies,
@@ -13,6 +9,7 @@ import {
   type TextVariant,
 } from '../constants/theme';
 import { useTheme } from './ThemeProvider';
+import { buildTextStyle } from './themeStyles';
 
 export interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
@@ -32,17 +29,29 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, fontScale } = useTheme();
-  const metrics = typography[variant];
-  const totalScale = fontScale * scale;
-  const themedStyle: TextStyle = {
-    color: colors[color],
-    fontFamily: fontFamilies[weight ?? metrics.weight],
-    fontSize: metrics.fontSize * totalScale,
-    letterSpacing: metrics.letterSpacing * totalScale,
-    lineHeight: metrics.lineHeight * totalScale,
-    textAlign: align,
-  };
+  const { fontScale, themeStyles } = useTheme();
 
-  return <NativeText {...textProps} allowFontScaling={false} style={[themedStyle, style]} />;
+  return (
+    <NativeText
+      {...textProps}
+      allowFontScaling={false}
+      style={[
+        scale === 1
+          ? themeStyles.text[variant]
+          : buildTextStyle(typography[variant], fontScale * scale),
+        themeStyles.color[color],
+        weight && styles[weight],
+        align && styles[align],
+        style,
+      ]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: fontFamilies.regular },
+  bold: { fontFamily: fontFamilies.bold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { colorsByScheme, MAX_FONT_SCALE, type Colors, type ColorScheme } from '../constants/theme';
+import { createThemeStyles, type ThemeStyles } from './themeStyles';
 import { useReduceMotion } from './useReduceMotion';
 
 interface Theme {
@@ -9,6 +10,7 @@ interface Theme {
   /** The system font scale, clamped at `MAX_FONT_SCALE`. */
   fontScale: number;
   isMotionReduced: boolean;
+  themeStyles: ThemeStyles;
 }
 
 interface ThemeProviderProps {
@@ -25,15 +27,12 @@ export function ThemeProvider({
   children,
 }: ThemeProviderProps): ReactElement {
   const isMotionReduced = useReduceMotion();
-  const theme = useMemo(
-    () => ({
-      colorScheme,
-      colors: colorsByScheme[colorScheme],
-      fontScale: Math.min(fontScale, MAX_FONT_SCALE),
-      isMotionReduced,
-    }),
-    [colorScheme, fontScale, isMotionReduced],
-  );
+  const theme = useMemo(() => {
+    const colors = colorsByScheme[colorScheme];
+    const clampedScale = Math.min(fontScale, MAX_FONT_SCALE);
+    const themeStyles = createThemeStyles(colors, clampedScale);
+    return { colorScheme, colors, fontScale: clampedScale, isMotionReduced, themeStyles };
+  }, [colorScheme, fontScale, isMotionReduced]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ThemeProvider } from '../ThemeProvider';
 import { ToastProvider } from '../ToastProvider';
 
-/** Resolves once the icon font and the Reduce Motion setting have loaded. */
+/** Resolves once the Reduce Motion setting has loaded. */
 export function renderThemed(element: ReactElement, { fontScale = 1, colorScheme = 'light' } = {}) {
   function Providers({ children }: PropsWithChildren) {
     return (
