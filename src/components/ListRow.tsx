@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps, type TextStyle } from 'react-native';
 
 import { spacing, type ColorName } from '../constants/theme';
 import { Avatar } from './Avatar';
@@ -33,7 +33,8 @@ export interface ListRowProps extends Pick<
   testID?: string;
 }
 
-export function ListRow({
+/** Memoized, because a list renders all its rows when one of them changes. */
+export const ListRow = memo(function ListRow({
   title,
   onPress,
   icon,
@@ -45,55 +46,60 @@ export function ListRow({
   hasDivider = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { themeStyles } = useTheme();
+
+  function renderSubtitle(style: TextStyle): ReactNode {
+    if (subtitle === undefined) return null;
+    return (
+      <Text variant="caption" color="textMuted" numberOfLines={1} style={style}>
+        {subtitle}
+      </Text>
+    );
+  }
 
   return (
     <Touchable
       aria-label={joinLabels(title, amount, status, subtitle)}
       {...touchableProps}
       onPress={() => onPress()}
-      style={[styles.row, hasDivider && styles.divided, { borderBottomColor: colors.border }]}
+      style={[styles.row, hasDivider && styles.divided, themeStyles.border.border]}
     >
       <Avatar name={title} icon={icon} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text numberOfLines={1} style={styles.leading}>
-            {title}
+      <View style={[styles.line, styles.content]}>
+        <Text numberOfLines={1} style={styles.leading}>
+          {title}
+        </Text>
+        {amount !== undefined && (
+          <Text
+            weight="bold"
+            color={AMOUNT_COLORS[amountVariant]}
+            style={amountVariant === 'void' && styles.struckThrough}
+          >
+            {amount}
           </Text>
-          {amount !== undefined && (
-            <Text
-              weight="bold"
-              color={AMOUNT_COLORS[amountVariant]}
-              style={amountVariant === 'void' && styles.struckThrough}
-            >
-              {amount}
-            </Text>
-          )}
-        </View>
-        <View style={styles.line}>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.leading}>
-              {subtitle}
-            </Text>
-          )}
-          {status !== undefined && (
+        )}
+        {status === undefined ? (
+          renderSubtitle(styles.fullWidth)
+        ) : (
+          <View style={[styles.line, styles.fullWidth]}>
+            {renderSubtitle(styles.leading)}
             <Text variant="caption" color={statusColor}>
               {status}
             </Text>
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   divided: { borderBottomWidth: 1 },
-  lines: {
+  content: {
     flex: 1,
     minHeight: MIN_ROW_HEIGHT,
-    justifyContent: 'center',
+    alignContent: 'center',
     paddingVertical: spacing.md,
   },
   line: {
@@ -103,5 +109,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   leading: { flexGrow: 1, width: MIN_LEADING_WIDTH },
+  fullWidth: { width: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -3,7 +3,7 @@ import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useTabCapsuleInset } from '../../components/insets';
-import { SectionHeader } from '../../components/SectionHeader';
+import { ListHeading } from '../../components/ListHeading';
 import { spacing } from '../../constants/theme';
 import { formatDay, formatTime } from '../../domain/history/formatDate';
 import { groupByDay, type HistoryItem } from '../../domain/history/groupByDay';
@@ -19,6 +19,8 @@ const INITIAL_ROW_LIMIT = 100;
 const END_THRESHOLD = 5;
 /** About one screen of items. By default, FlashList draws and measures two in each pass. */
 const DRAW_BATCH_SIZE = 12;
+/** FlashList's default on a phone. Its default differs by platform. */
+const DRAW_DISTANCE = 250;
 
 interface HistoryListProps {
   transactions: Transaction[];
@@ -50,7 +52,7 @@ export const HistoryList = memo(function HistoryList({
   const renderItem = useCallback<ListRenderItem<HistoryItem>>(
     ({ item, index }) =>
       typeof item === 'string' ? (
-        <SectionHeader size="small" title={formatDay(item, startOfTodayMs)} />
+        <ListHeading title={formatDay(item, startOfTodayMs)} />
       ) : (
         <HistoryRow
           transaction={item}
@@ -73,6 +75,7 @@ export const HistoryList = memo(function HistoryList({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       overrideProps={{ initialDrawBatchSize: DRAW_BATCH_SIZE }}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={extendList}
       onEndReachedThreshold={END_THRESHOLD}
       // FlashList's default would keep a new row above the viewport.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
@@ -24,11 +24,11 @@ export function HistoryRow({
   const { id, kind, status } = transaction;
   const statusRoute = status === 'pending' ? TOP_UP_STATUS_ROUTES[kind] : undefined;
 
-  function openTransaction(): void {
+  const openTransaction = useCallback(() => {
     // The search field stays mounted under the sheet, and would keep its keyboard open.
     Keyboard.dismiss();
     openSheet(statusRoute ?? 'TransactionDetails', { id });
-  }
+  }, [openSheet, statusRoute, id]);
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionHeader } from '../../components/SectionHeader';
+import { ListHeading } from '../../components/ListHeading';
 import { useWalletSnapshot } from '../../hooks/useWalletSnapshot';
 import { TOP_UP_STATUS_ROUTES } from '../history/topUpStatusRoutes';
 import { TransactionRows } from '../shared/TransactionRows';
@@ -14,7 +14,7 @@ export function PendingTopUps(): ReactNode {
 
   return (
     <View role="group" aria-label="In progress">
-      <SectionHeader title="In progress" size="small" />
+      <ListHeading title="In progress" />
       <TransactionRows transactions={topUps} />
     </View>
   );
