@@ -20,18 +20,18 @@ const KIND_OPTIONS = [
   { value: 'chain_topup', label: 'USDC or USDT top-ups' },
 ] as const;
 
-interface HistoryFiltersProps {
-  filter: HistoryFilter;
-  onChange: (filter: HistoryFilter) => void;
+interface HistoryFiltersProps extends Pick<HistoryFilter, 'balance' | 'kind'> {
+  onChange: (changes: Partial<HistoryFilter>) => void;
 }
 
-/** Memoized, because History renders a second time to apply each search. */
+/** Memoized, because History renders twice for each key press in the search field. */
 export const HistoryFilters = memo(function HistoryFilters({
-  filter,
+  balance,
+  kind,
   onChange,
 }: HistoryFiltersProps): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const kindLabel = KIND_OPTIONS.find(({ value }) => value === filter.kind)?.label;
+  const kindLabel = KIND_OPTIONS.find(({ value }) => value === kind)?.label;
 
   return (
     <>
@@ -40,8 +40,8 @@ export const HistoryFilters = memo(function HistoryFilters({
           <Chip
             key={label}
             label={label}
-            selected={value === filter.balance}
-            onPress={() => onChange({ ...filter, balance: value })}
+            selected={value === balance}
+            onPress={() => onChange({ balance: value })}
           />
         ))}
         <Chip
@@ -56,8 +56,8 @@ export const HistoryFilters = memo(function HistoryFilters({
         visible={isMenuOpen}
         title="Type"
         options={[{ value: undefined, label: 'All types' }, ...KIND_OPTIONS]}
-        selectedValue={filter.kind}
-        onSelect={(kind) => onChange({ ...filter, kind })}
+        selectedValue={kind}
+        onSelect={(value) => onChange({ kind: value })}
         onClose={() => setIsMenuOpen(false)}
       />
     </>

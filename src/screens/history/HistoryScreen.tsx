@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +15,7 @@ import { HistoryFilters } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
 import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { RestoreProgress } from './RestoreProgress';
+import { useListKey } from './useListKey';
 import { useRowOptions } from './useRowOptions';
 
 const NO_FILTER: HistoryFilter = { query: '' };
@@ -34,10 +35,15 @@ export function HistoryScreen(): ReactNode {
       filterHistory(transactions ?? [], { balance, kind, query }, { separators, favouriteNames }),
     [transactions, balance, kind, query, separators, favouriteNames],
   );
+  const listKey = useListKey(JSON.stringify([balance, kind, query]), matches);
+  const updateFilter = useCallback(
+    (changes: Partial<HistoryFilter>) => setFilter((previous) => ({ ...previous, ...changes })),
+    [],
+  );
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
-    setFilter({ ...filter, query: '' });
+    updateFilter({ query: '' });
   }
 
   const actions = (
@@ -62,7 +68,7 @@ export function HistoryScreen(): ReactNode {
             size="small"
             placeholder="Name, note or amount"
             value={filter.query}
-            onChangeText={(text) => setFilter({ ...filter, query: text })}
+            onChangeText={(text) => updateFilter({ query: text })}
             onFocus={() => prepareSearch(matches)}
             maxLength={MAX_QUERY_LENGTH}
             autoFocus
@@ -71,17 +77,11 @@ export function HistoryScreen(): ReactNode {
             enterKeyHint="search"
           />
         )}
-        <HistoryFilters filter={filter} onChange={setFilter} />
+        <HistoryFilters balance={balance} kind={kind} onChange={updateFilter} />
         <RestoreProgress />
       </View>
       {matches.length > 0 ? (
-        // The key starts each new result at its first row. It also avoids FlashList's
-        // `index out of bounds` error, which a late layout event throws after the data shrinks.
-        <HistoryList
-          key={JSON.stringify([balance, kind, query])}
-          transactions={matches}
-          rowOptions={rowOptions}
-        />
+        <HistoryList key={listKey} transactions={matches} rowOptions={rowOptions} />
       ) : (
         <PageBody hasTabCapsule>
           {transactions?.length ? (
