@@ -15,13 +15,24 @@ export interface HistorySources extends MatchSources, SwapSources {
   notes: ReadonlyMap<string, { text: string }>;
 }
 
+/** Keeps a labelled row's identity across rebuilds, which the search's cache depends on. */
+const labelledRows = new WeakMap<
+  Attempt | PaymentLabel,
+  { source: Transaction; row: Transaction }
+>();
+
 function applyLabel(
   transaction: Transaction,
   label: Attempt | PaymentLabel | undefined,
 ): Transaction {
   if (!label) return transaction;
+  const cached = labelledRows.get(label);
+  if (cached?.source === transaction) return cached.row;
+
   const externalRef = label.paymentHash ?? transaction.externalRef;
-  return { ...transaction, ...label.details, id: label.id, externalRef };
+  const row = { ...transaction, ...label.details, id: label.id, externalRef };
+  labelledRows.set(label, { source: transaction, row });
+  return row;
 }
 
 /** A note written on a plain transfer follows it into the swap or top-up that it proves to be. */

@@ -35,6 +35,7 @@ function isInRange(range: AmountRange, kind: BalanceKind, amountMinor: bigint): 
 
 /** Checks the amount with and without its fee, and the other side of a swap. */
 export function hasAmountInRanges(transaction: Transaction, ranges: AmountRange[]): boolean {
+  if (ranges.length === 0) return false;
   const { balance, amountMinor } = transaction;
   const output = transaction.output ?? getCrossBalanceRefund(transaction);
   return ranges.some(

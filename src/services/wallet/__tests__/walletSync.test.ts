@@ -197,3 +197,17 @@ test('writes nothing after it is closed, even when a reply arrives late', async 
 
   expect(app.keyValueStore.items.size).toBe(0);
 });
+
+test('keeps the identity of a labelled row when another payment arrives', async () => {
+  const app = await openSyncedWallet();
+  await app.sendPayment(await app.control.createInvoice({ amountSats: 2_000n }));
+  await app.settleWallet();
+  const findSend = () => app.getSnapshot().transactions.find(({ kind }) => kind === 'send');
+  const previousRow = findSend();
+
+  await app.control.fundWallet({ wallet: app.wallet, sats: 500n });
+  await app.settleWallet();
+
+  expect(app.getSnapshot().transactions).toHaveLength(3);
+  expect(findSend()).toBe(previousRow);
+});
