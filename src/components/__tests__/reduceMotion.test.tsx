@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
+import Reanimated from 'react-native-reanimated';
 
+import { advanceTime } from '../../../test-support/advanceTime';
 import { FittedAmount } from '../FittedAmount';
+import { Skeleton } from '../Skeleton';
 import { StatusDisc } from '../StatusDisc';
 import { renderThemed } from './renderThemed';
+
+afterEach(() => jest.useRealTimers());
 
 describe.each([
   { isEnabled: false, expectedCount: 1 },
@@ -21,6 +26,15 @@ describe.each([
     await screen.rerenderAsync(<FittedAmount value="$2.00" fadesOnChange />);
 
     expect(timing).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test(`a placeholder that lasts a second has ${expectedCount} pulsing views`, async () => {
+    jest.useFakeTimers();
+    await renderThemed(<Skeleton />);
+
+    await advanceTime(1_000);
+
+    expect(screen.UNSAFE_queryAllByType(Reanimated.View)).toHaveLength(expectedCount);
   });
 
   test(`a change to success starts ${expectedCount} springs`, async () => {
