@@ -23,29 +23,40 @@ interface ViewfinderProps {
   onChoosePhoto: () => void;
 }
 
-/** Holds the camera only while it is in view. Its controls are dark in both colour schemes. */
+interface CameraProps extends Pick<ViewfinderProps, 'hasAccess' | 'onScan'> {
+  isTorchOn: boolean;
+}
+
+/** Holds the camera only while it is in view. */
+function Camera({ hasAccess, ...scannerProps }: CameraProps): ReactNode {
+  const { scanner } = useDependencies().device;
+  const isFocused = useIsFocused();
+  const isInForeground = useAppStatus() !== 'background';
+
+  return (
+    <scanner.View
+      {...scannerProps}
+      isActive={hasAccess && isFocused && isInForeground}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Its controls are dark in both colour schemes. */
 export function Viewfinder({
   hasAccess,
   isBusy,
   onScan,
   onChoosePhoto,
 }: ViewfinderProps): ReactNode {
-  const { scanner } = useDependencies().device;
   const { fontScale } = useTheme();
   const { isShort } = useBreakpoints();
-  const isFocused = useIsFocused();
-  const isInForeground = useAppStatus() !== 'background';
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (
     <ThemeProvider colorScheme="dark" fontScale={fontScale}>
       <View style={[styles.viewfinder, isShort && styles.compact]}>
-        <scanner.View
-          isActive={hasAccess && isFocused && isInForeground}
-          isTorchOn={isTorchOn}
-          onScan={onScan}
-          style={StyleSheet.absoluteFill}
-        />
+        <Camera hasAccess={hasAccess} isTorchOn={isTorchOn} onScan={onScan} />
         <View style={styles.target}>
           <Svg
             aria-hidden

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 
 import { playHaptic } from '../../components/haptics';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
@@ -47,7 +47,8 @@ export function useInputSubmission(onResolved: (text: string) => void): InputSub
   async function runSubmission(rawText: string): Promise<void> {
     latestSubmissionId.current += 1;
     const submissionId = latestSubmissionId.current;
-    setState({ status: 'resolving' });
+    // An invoice resolves at once, and Confirm must not wait for a spinner that it covers.
+    startTransition(() => setState({ status: 'resolving' }));
     try {
       const resolved = await resolveText(rawText);
       if (submissionId !== latestSubmissionId.current) return;
