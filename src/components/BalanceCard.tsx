@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../constants/theme';
@@ -14,13 +14,41 @@ const TITLE_PROPS = {
 } as const;
 const LARGE_MIN_HEIGHT = 164;
 
-interface BalanceCardProps extends BalanceBadgeProps {
+interface CardHeaderProps extends BalanceBadgeProps {
   title: string;
   detail?: string;
-  size?: keyof typeof TITLE_PROPS;
+  size: keyof typeof TITLE_PROPS;
+}
+
+interface BalanceCardProps extends Omit<CardHeaderProps, 'size'> {
+  size?: CardHeaderProps['size'];
   testID?: string;
   children: ReactNode;
 }
+
+/** Memoized, because each key press in Convert renders both cards. */
+const CardHeader = memo(function CardHeader({
+  kind,
+  title,
+  detail,
+  size,
+}: CardHeaderProps): ReactElement {
+  const { isNarrow } = useBreakpoints();
+
+  return (
+    <View style={styles.header}>
+      <BalanceBadge kind={kind} />
+      <View style={[styles.labels, !isNarrow && styles.inlineLabels]}>
+        <Text {...TITLE_PROPS[size]}>{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+});
 
 export function BalanceCard({
   kind,
@@ -31,7 +59,6 @@ export function BalanceCard({
   children,
 }: BalanceCardProps): ReactElement {
   const { colors } = useTheme();
-  const { isNarrow } = useBreakpoints();
 
   return (
     <View
@@ -40,17 +67,7 @@ export function BalanceCard({
       testID={testID}
       style={[styles.card, styles[size], { backgroundColor: colors[TINTS[kind]] }]}
     >
-      <View style={styles.header}>
-        <BalanceBadge kind={kind} />
-        <View style={[styles.labels, !isNarrow && styles.inlineLabels]}>
-          <Text {...TITLE_PROPS[size]}>{title}</Text>
-          {detail !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {detail}
-            </Text>
-          )}
-        </View>
-      </View>
+      <CardHeader kind={kind} title={title} detail={detail} size={size} />
       <View>{children}</View>
     </View>
   );

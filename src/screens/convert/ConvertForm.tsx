@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Keypad } from '../../components/Keypad';
@@ -45,7 +46,12 @@ export function ConvertForm({ initialSource }: { initialSource: BalanceKind }): 
     if (problem?.kind === 'offline') return <ConnectionBanner pausedActivity="Converting" />;
     if (problem) return <KeypadError message={problem.message} />;
     if (request.amountMinor !== 0n) {
-      return <QuoteDetails quote={quote} sourceBalance={sourceBalance} />;
+      // The first key press mounts these rows, and its digit must not wait for them.
+      return (
+        <AfterFirstFrame>
+          <QuoteDetails quote={quote} sourceBalance={sourceBalance} />
+        </AfterFirstFrame>
+      );
     }
     if (!isCompact || !balanceText) return null;
     return <DetailRow size="small" label={BALANCE_NAMES[request.from]} value={balanceText} />;

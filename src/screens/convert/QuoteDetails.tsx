@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DetailRow } from '../../components/DetailRow';
@@ -20,10 +20,6 @@ export const QuoteDetails = memo(function QuoteDetails({
   sourceBalance,
 }: QuoteDetailsProps): ReactNode {
   const { separators } = useMoneyFormat();
-  // The first key press mounts these rows, and its digit must not wait for them.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
-
   const isReplacement = quote?.replacesExpiredQuote === true;
   const expiryLabel = isReplacement ? 'New quote expires in' : 'Quote expires in';
   // A balance is shown rounded down and a debit rounded up, so Max can read one cent higher.
