@@ -5,12 +5,17 @@ import { useWalletServices } from '../contexts/WalletServicesContext';
 import type { Transaction } from '../domain/history/transaction';
 import type { WalletSnapshot } from '../services/wallet/walletState';
 
+/** Renders only when the result of `select` changes, so `select` must not build a new object. */
+export function useWalletSelector<Value>(select: (snapshot: WalletSnapshot) => Value): Value {
+  const { snapshot } = useWalletServices();
+  return useSyncExternalStore(snapshot.subscribe, () => select(snapshot.getValue()));
+}
+
 /** Subscribes to one field of the wallet's state, and renders only when that field changes. */
 export function useWalletSnapshot<Field extends keyof WalletSnapshot>(
   field: Field,
 ): WalletSnapshot[Field] {
-  const { snapshot } = useWalletServices();
-  return useSyncExternalStore(snapshot.subscribe, () => snapshot.getValue()[field]);
+  return useWalletSelector((snapshot) => snapshot[field]);
 }
 
 /** Follows one transaction. It is `undefined` while history loads, and `null` if there is none. */

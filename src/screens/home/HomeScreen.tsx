@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Screen } from '../../components/Screen';
 import type { BalanceKind } from '../../domain/money/money';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -12,17 +13,14 @@ import { HomeActions } from './HomeActions';
 import { HomeHeader } from './HomeHeader';
 import { HomeNotices } from './HomeNotices';
 import { RecentTransactions } from './RecentTransactions';
+import { useHistoryTab } from './useHistoryTab';
 import { useReceiptToast } from './useReceiptToast';
 
-export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>): ReactNode {
+export function HomeScreen(props: TabScreenProps<'Home'>): ReactNode {
   const [selectedBalance, setSelectedBalance] = useState<BalanceKind>('cash');
   const refreshProps = usePullToRefresh();
+  const openFullHistory = useHistoryTab(props);
   useReceiptToast();
-
-  /** A route without a key mounts anew, so History drops its filters and scroll position. */
-  function openFullHistory(): void {
-    navigation.reset({ index: 1, routes: [route, { name: 'History' }] });
-  }
 
   return (
     <Screen
@@ -35,9 +33,11 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>): React
       <HomeNotices />
       <BalancePager selectedBalance={selectedBalance} onSelect={setSelectedBalance} />
       <HomeActions selectedBalance={selectedBalance} />
-      <DamagedRecordsNotice />
-      <FavouritesRow />
-      <RecentTransactions onSeeAll={openFullHistory} />
+      <AfterFirstFrame>
+        <DamagedRecordsNotice />
+        <FavouritesRow />
+        <RecentTransactions onSeeAll={openFullHistory} />
+      </AfterFirstFrame>
     </Screen>
   );
 }

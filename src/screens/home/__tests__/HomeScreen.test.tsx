@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
 
@@ -29,6 +29,10 @@ async function renderHome(options: Parameters<typeof renderUnlockedApp>[0] = {})
   const app = await renderUnlockedApp({ ...FUNDS, ...options });
   await advanceTime(POLL_INTERVAL_MS);
   return app;
+}
+
+function getRefreshControl() {
+  return within(screen.getByTestId('home')).UNSAFE_getByType(RefreshControl);
 }
 
 installFakeClock(new Date('2027-01-09T09:12'));
@@ -118,12 +122,12 @@ test('pull to refresh fetches the balances before the next poll', async () => {
   const { wallet } = await renderHome();
   await wallet.addFunds({ cashCents: 140n });
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
-  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+  fireEvent(getRefreshControl(), 'refresh');
+  expect(getRefreshControl().props.refreshing).toBe(true);
   await advanceTime(0);
 
   expect(await screen.findByText('$250.00')).toBeOnTheScreen();
-  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  expect(getRefreshControl().props.refreshing).toBe(false);
 });
 
 test('announces a receipt once, with a toast and a haptic', async () => {
