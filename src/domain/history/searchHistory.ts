@@ -14,28 +14,26 @@ export interface SearchContext {
 const TERMS =
   /[-+]?(?:(?:\$|usd) ?)?\d[\d.,']*(?: \d{3}\b[\d.,]*)*(?: ?(?:\$|usd|dollars?|sat(?:oshi)?s?|btc))?(?= |$)|\S+/g;
 
-/** Folding is most of a search's cost. A transaction is immutable, so its entry stays valid. */
-const foldedTexts = new WeakMap<Transaction, string>();
+/** Building these is most of a search's cost. A transaction and the names are immutable. */
+const searchTexts = new WeakMap<Transaction, { text: string; favouriteNames: FavouriteNames }>();
 
-function getFoldedText(transaction: Transaction): string {
-  let text = foldedTexts.get(transaction);
-  if (text === undefined) {
-    const { counterparty = '', memo = '', note = '' } = transaction;
-    text = foldText(`${counterparty} ${memo} ${note}`);
-    foldedTexts.set(transaction, text);
-  }
+function getSearchText(transaction: Transaction, favouriteNames: FavouriteNames): string {
+  const cached = searchTexts.get(transaction);
+  if (cached?.favouriteNames === favouriteNames) return cached.text;
+
+  const { counterparty = '', memo = '', note = '' } = transaction;
+  const name = getTrustedName(transaction, favouriteNames) ?? '';
+  const text = foldText(`${name} ${counterparty} ${memo} ${note}`);
+  searchTexts.set(transaction, { text, favouriteNames });
   return text;
 }
 
-function buildSearchText(transaction: Transaction, favouriteNames: FavouriteNames): string {
-  const name = getTrustedName(transaction, favouriteNames);
-  const text = getFoldedText(transaction);
-  return name === undefined ? text : `${foldText(name)} ${text}`;
-}
-
 /** Fills the cache ahead of the first search, which then is as fast as the later ones. */
-export function prepareSearch(transactions: readonly Transaction[]): void {
-  transactions.forEach(getFoldedText);
+export function prepareSearch(
+  transactions: readonly Transaction[],
+  favouriteNames: FavouriteNames,
+): void {
+  for (const transaction of transactions) getSearchText(transaction, favouriteNames);
 }
 
 /**
@@ -52,7 +50,7 @@ export function createSearchPredicate(
   if (!terms) return () => true;
 
   return (transaction) => {
-    const searchText = buildSearchText(transaction, favouriteNames);
+    const searchText = getSearchText(transaction, favouriteNames);
     return terms.every(
       ({ text, amountRanges }) =>
         searchText.includes(text) ||

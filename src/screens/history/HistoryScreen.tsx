@@ -69,7 +69,7 @@ export function HistoryScreen(): ReactNode {
             placeholder="Name, note or amount"
             value={filter.query}
             onChangeText={(text) => updateFilter({ query: text })}
-            onFocus={() => prepareSearch(matches)}
+            onFocus={() => prepareSearch(matches, favouriteNames)}
             maxLength={MAX_QUERY_LENGTH}
             autoFocus
             autoCapitalize="none"

@@ -117,7 +117,17 @@ test('finds a note that was edited after the search was prepared', () => {
   const edited = { ...transaction, note: 'Deposit' };
   const context = { separators: getNumberSeparators('en-GB'), favouriteNames: new Map() };
 
-  prepareSearch([transaction]);
+  prepareSearch([transaction], context.favouriteNames);
 
   expect(filterHistory([edited], { query: 'deposit' }, context)).toEqual([edited]);
+});
+
+test('finds a row by the new name of its Favourite', () => {
+  const transaction = buildTransaction({ reusableTarget: 'till@example.com' });
+  const favouriteNames = new Map([['till@example.com', 'Bakery']]);
+  const context = { separators: getNumberSeparators('en-GB'), favouriteNames };
+
+  prepareSearch([transaction], new Map([['till@example.com', 'Corner Café']]));
+
+  expect(filterHistory([transaction], { query: 'bakery' }, context)).toEqual([transaction]);
 });
