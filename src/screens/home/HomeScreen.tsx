@@ -19,7 +19,7 @@ import { useReceiptToast } from './useReceiptToast';
 export function HomeScreen(props: TabScreenProps<'Home'>): ReactNode {
   const [selectedBalance, setSelectedBalance] = useState<BalanceKind>('cash');
   const refreshProps = usePullToRefresh();
-  const openFullHistory = useHistoryTab(props);
+  const { openFullHistory } = useHistoryTab(props);
   useReceiptToast();
 
   return (
@@ -33,9 +33,9 @@ export function HomeScreen(props: TabScreenProps<'Home'>): ReactNode {
       <HomeNotices />
       <BalancePager selectedBalance={selectedBalance} onSelect={setSelectedBalance} />
       <HomeActions selectedBalance={selectedBalance} />
+      <DamagedRecordsNotice />
+      <FavouritesRow />
       <AfterFirstFrame>
-        <DamagedRecordsNotice />
-        <FavouritesRow />
         <RecentTransactions onSeeAll={openFullHistory} />
       </AfterFirstFrame>
     </Screen>

@@ -4,11 +4,16 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useWalletSelector } from '../../hooks/useWalletSnapshot';
 import type { TabScreenProps } from '../../navigation/routes';
 
-/** Mounting blocks input. A user who unlocked in order to pay has left Home by this time. */
+/** Mounting blocks input, so it waits, and is cancelled if the user leaves Home first. */
 const PRELOAD_DELAY_MS = 1_000;
 
-/** Mounts History behind an idle Home, and returns the function that opens it without filters. */
-export function useHistoryTab({ navigation, route }: TabScreenProps<'Home'>): () => void {
+interface HistoryTab {
+  /** Opens History at its first row, without filters. */
+  openFullHistory: () => void;
+}
+
+/** Mounts History behind an idle Home, so that opening it only switches the tab. */
+export function useHistoryTab({ navigation, route }: TabScreenProps<'Home'>): HistoryTab {
   const statusRef = useRef<'unmounted' | 'preloaded' | 'visited'>('unmounted');
   const shouldPreload = useWalletSelector(
     ({ transactions, restoredTransferCount }) =>
@@ -34,9 +39,11 @@ export function useHistoryTab({ navigation, route }: TabScreenProps<'Home'>): ()
     }, [navigation, shouldPreload]),
   );
 
-  return () => {
+  function openFullHistory(): void {
     if (statusRef.current !== 'visited') navigation.navigate('History');
     // A route without a key mounts anew, so History drops its filters and scroll position.
     else navigation.reset({ index: 1, routes: [route, { name: 'History' }] });
-  };
+  }
+
+  return { openFullHistory };
 }
