@@ -3,6 +3,7 @@ import { requestInvoice, utils, type FetcGetArgs } from 'lnurl-pay';
 import { createDevFetch } from '../../dev/devFetch';
 import { ORIGINS } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { getRecentRows } from '../support/home';
 import { readQrCode } from '../support/readQrCode';
 import { openClaimAddress } from '../support/receive';
 
@@ -38,6 +39,6 @@ test('another wallet pays a claimed address while the app is closed', async ({
 
   await page.goto('/');
   await expect(page.getByTestId('bitcoin-balance')).toHaveText('2,100 sats');
-  await expect(page.getByTestId('history-row')).toContainText('+2,100 sats');
+  await expect(getRecentRows(page)).toContainText('+2,100 sats');
   await expect.poll(wallet.getBalances).toEqual({ cashCents: 0n, sats: 2_100n });
 });

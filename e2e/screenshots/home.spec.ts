@@ -19,7 +19,7 @@ test('home: in use, hidden and offline', async ({ page, device, simulator }) => 
   await app.startCardTopUp('100');
   await app.sendPayment('cafe@example.com', { kind: 'cash', amountMinor: 450n });
   await device.launchApp({ storage: wallet.storage });
-  await expect(page.getByText('Card top-up')).toBeVisible();
+  await expect(getRecentRows(page).getByText('Card top-up')).toBeVisible();
   await expect(page.getByTestId('cash-card')).toContainText('≈');
   await captureScreen(page, 'home/cash');
 

@@ -2,7 +2,7 @@ import type { Page, Route } from '@playwright/test';
 
 import { createEmptyStorage, createTestWallet } from '../../test-support/testWallet';
 import { expect, test } from '../support/fixtures';
-import { openTab } from '../support/home';
+import { getRecentRows, openTab } from '../support/home';
 import { createWallet } from '../support/onboarding';
 import { generateUsername, registerAddress } from '../support/receive';
 import { pressPay, scanCode } from '../support/send';
@@ -60,7 +60,7 @@ test('empties both stores and leaves the money on the network', async ({
   const wallet = await createTestWallet(simulator, { cashCents: 2_000n, sats: 21_000n });
   await registerAddress(wallet);
   await device.launchApp({ storage: wallet.storage });
-  await expect(page.getByTestId('history-row')).toHaveCount(2);
+  await expect(getRecentRows(page)).toHaveCount(2);
   await page.getByRole('button', { name: 'Hide balances' }).click();
 
   await openSetting(page, 'Delete wallet');
