@@ -10,6 +10,15 @@ import { renderThemed } from './renderThemed';
 
 afterEach(() => jest.useRealTimers());
 
+test('a placeholder has no pulsing view in its first moments', async () => {
+  jest.useFakeTimers();
+  await renderThemed(<Skeleton />);
+
+  await advanceTime(100);
+
+  expect(screen.UNSAFE_queryAllByType(Reanimated.View)).toHaveLength(0);
+});
+
 describe.each([
   { isEnabled: false, expectedCount: 1 },
   { isEnabled: true, expectedCount: 0 },

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { installFakeClock } from '../../../../test-support/fakeClock';
-import { renderApp, renderUnlockedApp } from '../../../../test-support/renderApp';
-import { createTestWallet } from '../../../../test-support/testWallet';
+import { renderUnlockedApp } from '../../../../test-support/renderApp';
+import { renderUnfinishedRestore } from '../../../../test-support/unfinishedRestore';
 
 installFakeClock();
 
@@ -18,15 +17,7 @@ test('reports a file that could not be shared', async () => {
 });
 
 test('is disabled while older history is still missing', async () => {
-  const simulator = createSimulator();
-  const { storage, sparkAddress: wallet } = await createTestWallet(simulator.control);
-  await simulator.control.seedHistory({ wallet, rowCount: 80 });
-  let pageCount = 0;
-  const fetchFirstPageOnly: typeof fetch = (url, init) =>
-    String(url).endsWith('/getTransfers') && ++pageCount > 1
-      ? Promise.reject(new TypeError('Network request failed'))
-      : simulator.fetch(url, init);
-  await renderApp({ simulator: { ...simulator, fetch: fetchFirstPageOnly }, storage });
+  await renderUnfinishedRestore();
 
   fireEvent.press(await screen.findByText('See all'));
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime } from '../../../../test-support/advanceTime';
 import { installFakeClock } from '../../../../test-support/fakeClock';
 import { renderUnlockedApp } from '../../../../test-support/renderApp';
+import { renderUnfinishedRestore } from '../../../../test-support/unfinishedRestore';
 
 const POLL_INTERVAL_MS = 5_000;
 const FUNDS = { cashCents: 24_860n, sats: 1_284_300n };
@@ -48,6 +49,15 @@ test('does not mount History while the scanner is open', async () => {
 
   await waitForPreload();
 
+  expect(queryMountedHistory()).toBeNull();
+});
+
+test('does not mount History while older payments are being restored', async () => {
+  await renderUnfinishedRestore();
+
+  await waitForPreload();
+
+  expect(screen.getByText('Restoring your history.')).toBeOnTheScreen();
   expect(queryMountedHistory()).toBeNull();
 });
 

@@ -11,6 +11,7 @@ import { PayeeResolver } from '../../../services/payments/payeeResolver';
 const ONCHAIN_ADDRESS = 'bc1qar0srrr7xfkvy5l643lydnw9re59gtzzwf5mdq';
 const INVOICE = buildInvoice();
 const ENDPOINT = 'example.com/.well-known/lnurlp/mum';
+const SEVERAL_FRAMES_MS = 500;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -171,4 +172,21 @@ test('a reply that arrives after the user has left opens nothing', async () => {
 
   await expectText('No Favourites yet');
   expect(screen.queryByText('Confirm')).toBeNull();
+});
+
+test('a second code is ignored while the first is being checked', async () => {
+  let endDelay = () => {};
+  const delay = new Promise<void>((resolve) => (endDelay = resolve));
+  const { device, simulator } = await renderUnlockedApp({
+    simulator: createSimulator({ sleep: () => delay }),
+  });
+  const { address } = await simulator.createLightningAddress({ delayMs: 1 });
+  await scanCode(device, address);
+  await expectText('Checking…');
+
+  await device.updateState({ qrCode: INVOICE });
+  await act(() => new Promise((resolve) => setTimeout(resolve, SEVERAL_FRAMES_MS)));
+  endDelay();
+
+  await expectText(address);
 });

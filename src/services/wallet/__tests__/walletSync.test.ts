@@ -1,5 +1,6 @@
 import { installFakeClock } from '../../../../test-support/fakeClock';
 import { openWalletHarness } from '../../../../test-support/walletHarness';
+import { HistoryRecords } from '../../history/historyRecords';
 
 installFakeClock();
 
@@ -210,4 +211,19 @@ test('keeps the identity of a labelled row when another payment arrives', async 
 
   expect(app.getSnapshot().transactions).toHaveLength(3);
   expect(findSend()).toBe(previousRow);
+});
+
+test('rebuilds a labelled row when its transfer changes and its label does not', async () => {
+  const app = await openSyncedWallet();
+  const id = await app.sendPayment(await app.control.createInvoice({ amountSats: 2_000n }));
+  await app.settleWallet();
+  const records = new HistoryRecords(app.services.store);
+  await records.load();
+  const { transferId } = records.labels.rows.get(id);
+  const findStatus = () => records.getHistory().find((row) => row.id === id).status;
+  expect(findStatus()).toBe('completed');
+
+  await records.transfers.updateRow(transferId, { status: 'failed' });
+
+  expect(findStatus()).toBe('failed');
 });
