@@ -46,7 +46,7 @@ export const ListRow = memo(function ListRow({
   hasDivider = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const { themeStyles } = useTheme();
+  const { colors } = useTheme();
 
   function renderSubtitle(style: TextStyle): ReactNode {
     if (subtitle === undefined) return null;
@@ -62,7 +62,7 @@ export const ListRow = memo(function ListRow({
       aria-label={joinLabels(title, amount, status, subtitle)}
       {...touchableProps}
       onPress={() => onPress()}
-      style={[styles.row, hasDivider && styles.divided, themeStyles.border.border]}
+      style={[styles.row, hasDivider && styles.divided, { borderBottomColor: colors.border }]}
     >
       <Avatar name={title} icon={icon} />
       <View style={[styles.line, styles.content]}>

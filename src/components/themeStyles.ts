@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import {
   fontFamilies,
@@ -12,16 +12,14 @@ import {
 export interface ThemeStyles {
   text: Record<TextVariant, TextStyle>;
   color: Record<ColorName, TextStyle>;
-  background: Record<ColorName, ViewStyle>;
-  border: Record<ColorName, ViewStyle>;
 }
 
-function createStyles<Name extends string, Token, Style extends TextStyle>(
+function createStyles<Name extends string, Token>(
   tokens: Record<Name, Token>,
-  buildStyle: (token: Token) => Style,
-): Record<Name, Style> {
+  buildStyle: (token: Token) => TextStyle,
+): Record<Name, TextStyle> {
   const entries = Object.entries<Token>(tokens).map(([name, token]) => [name, buildStyle(token)]);
-  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, Style>);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, TextStyle>);
 }
 
 export function buildTextStyle(
@@ -40,7 +38,5 @@ export function createThemeStyles(colors: Colors, fontScale: number): ThemeStyle
   return {
     text: createStyles(typography, (metrics) => buildTextStyle(metrics, fontScale)),
     color: createStyles(colors, (color) => ({ color })),
-    background: createStyles(colors, (backgroundColor) => ({ backgroundColor })),
-    border: createStyles(colors, (borderColor) => ({ borderColor })),
   };
 }

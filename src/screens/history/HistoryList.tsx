@@ -19,8 +19,6 @@ const INITIAL_ROW_LIMIT = 100;
 const END_THRESHOLD = 5;
 /** About one screen of items. By default, FlashList draws and measures two in each pass. */
 const DRAW_BATCH_SIZE = 12;
-/** FlashList's default on a phone. Its default differs by platform. */
-const DRAW_DISTANCE = 250;
 
 interface HistoryListProps {
   transactions: Transaction[];
@@ -75,7 +73,6 @@ export const HistoryList = memo(function HistoryList({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       overrideProps={{ initialDrawBatchSize: DRAW_BATCH_SIZE }}
-      drawDistance={DRAW_DISTANCE}
       onEndReached={extendList}
       onEndReachedThreshold={END_THRESHOLD}
       // FlashList's default would keep a new row above the viewport.

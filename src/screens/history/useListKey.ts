@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Transaction } from '../../domain/history/transaction';
 
-/** Up to this length, a list can have its last row mounted without any scrolling. */
+/** Below this length, a list can have its last row mounted without any scrolling. */
 const SHORT_LIST_LENGTH = 20;
 
 function hasSameRows(first: Transaction[], second: Transaction[]): boolean {
@@ -10,8 +10,9 @@ function hasSameRows(first: Transaction[], second: Transaction[]): boolean {
 }
 
 /**
- * Returns the key of the list that shows `rows`. A new key starts the list at its first row. It also
- * avoids FlashList's `index out of bounds` error, which the late layout event of a removed cell throws.
+ * Returns the key of the list that shows `rows`. A new key starts the list at its first row. For a
+ * new result or a short list, it also avoids the `index out of bounds` error that the late layout
+ * event of a removed cell throws: https://github.com/Shopify/flash-list/issues/2291
  */
 export function useListKey(filterKey: string, rows: Transaction[]): number {
   const [previous, setPrevious] = useState({ filterKey, rows, listKey: 0 });
