@@ -10,7 +10,7 @@ import { renderThemed } from './renderThemed';
 
 afterEach(() => jest.useRealTimers());
 
-test('a placeholder has no pulsing view in its first moments', async () => {
+test('a placeholder has no pulsing view 100 ms after it mounts', async () => {
   jest.useFakeTimers();
   await renderThemed(<Skeleton />);
 

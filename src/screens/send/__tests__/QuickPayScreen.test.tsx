@@ -13,6 +13,14 @@ const INVOICE = buildInvoice();
 const ENDPOINT = 'example.com/.well-known/lnurlp/mum';
 const SEVERAL_FRAMES_MS = 500;
 
+/** Every simulator reply that has a `delayMs` waits until `endDelay` is called. */
+async function renderWithDelayedReplies() {
+  let endDelay = () => {};
+  const delay = new Promise<void>((resolve) => (endDelay = resolve));
+  const app = await renderUnlockedApp({ simulator: createSimulator({ sleep: () => delay }) });
+  return { ...app, endDelay };
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -157,11 +165,7 @@ test('a recovery phrase on the clipboard reaches no query key', async () => {
 });
 
 test('a reply that arrives after the user has left opens nothing', async () => {
-  let endDelay = () => {};
-  const delay = new Promise<void>((resolve) => (endDelay = resolve));
-  const { device, simulator } = await renderUnlockedApp({
-    simulator: createSimulator({ sleep: () => delay }),
-  });
+  const { device, simulator, endDelay } = await renderWithDelayedReplies();
   const resolveInput = jest.spyOn(PayeeResolver.prototype, 'resolveInput');
   await scanCode(device, (await simulator.createLightningAddress({ delayMs: 1 })).address);
   await expectText('Checking…');
@@ -175,11 +179,7 @@ test('a reply that arrives after the user has left opens nothing', async () => {
 });
 
 test('a second code is ignored while the first is being checked', async () => {
-  let endDelay = () => {};
-  const delay = new Promise<void>((resolve) => (endDelay = resolve));
-  const { device, simulator } = await renderUnlockedApp({
-    simulator: createSimulator({ sleep: () => delay }),
-  });
+  const { device, simulator, endDelay } = await renderWithDelayedReplies();
   const { address } = await simulator.createLightningAddress({ delayMs: 1 });
   await scanCode(device, address);
   await expectText('Checking…');
