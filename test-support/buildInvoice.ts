@@ -2,7 +2,7 @@ import { encode, sign } from 'bolt11';
 
 import type { EncodedNetwork } from '../src/domain/payment-input/paymentInput';
 
-interface InvoiceOptions {
+export interface InvoiceOptions {
   network?: EncodedNetwork;
   /** `null` leaves the amount to the payer. */
   amountMsat?: bigint | null;
@@ -10,6 +10,8 @@ interface InvoiceOptions {
   /** Replaces `description`. */
   descriptionHash?: string;
   paymentHash?: string;
+  /** Adds the `n` field. It must be the public key of `INVOICE_PRIVATE_KEY`. */
+  payeePublicKey?: string;
   timestampSec?: number;
   expirySec?: number;
 }
@@ -25,6 +27,7 @@ export function buildInvoice({
   description = 'Coffee',
   descriptionHash,
   paymentHash = 'ab'.repeat(32),
+  payeePublicKey,
   timestampSec = Math.floor(Date.now() / 1_000),
   expirySec = 3_600,
 }: InvoiceOptions = {}): string {
@@ -44,6 +47,7 @@ export function buildInvoice({
       descriptionHash
         ? { tagName: 'purpose_commit_hash', data: descriptionHash }
         : { tagName: 'description', data: description },
+      ...(payeePublicKey ? [{ tagName: 'payee_node_key', data: payeePublicKey }] : []),
     ],
   });
   return sign(unsignedInvoice, INVOICE_PRIVATE_KEY).paymentRequest as string;
